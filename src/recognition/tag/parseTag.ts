@@ -1,26 +1,69 @@
-import type { RecognizedLine, RecognizedPage } from '@/platform/types';
+import type { RecognizedPage } from '@/platform/types';
+import { toAmount } from '@/utils/money';
 
+import { getCenterX, getCenterY, getUprightBoxes, type TextBox } from '../layout/boxes';
+import { joinAdjacentBoxes } from '../layout/joinBoxes';
+import { isReceiptPhoto } from '../receipt/detectReceipt';
 import type { TagDraft } from '../types';
 
-function getHeight({ corners: [topLeft, , , bottomLeft] }: RecognizedLine): number {
-  return Math.hypot(bottomLeft[0] - topLeft[0], bottomLeft[1] - topLeft[1]);
+import { findDescription } from './description';
+import { findItemNumber } from './itemNumber';
+import { findPrice, findWasPrice, isAbovePrice, type PriceBox } from './price';
+
+/** Relative to the description. A smaller amount is a unit price or a regular price. */
+const MIN_PRICE_HEIGHT = 1.4;
+
+const EMPTY_DRAFT: TagDraft = {
+  itemNumber: null,
+  description: null,
+  price: null,
+  wasPrice: null,
+  hasAsterisk: false,
+  isPerPound: false,
+  isReceipt: false,
+};
+
+/** Whether an isolated asterisk is level with the item number and above the price's right end. */
+function hasCornerAsterisk(boxes: TextBox[], numberBox: TextBox, priceBox?: TextBox): boolean {
+  const minX = priceBox ? getCenterX(priceBox) : numberBox.right;
+  const maxX = priceBox ? priceBox.right + priceBox.height : numberBox.left + 14 * numberBox.height;
+  return boxes.some(
+    (box) =>
+      /^(?:[^A-Z*]+ )?\*$/.test(box.text) &&
+      Math.abs(box.rightY - numberBox.rightY) < 1.3 * numberBox.height &&
+      (box === numberBox || (box.right > minX && box.right < maxX)),
+  );
 }
 
-export function parseTag(page: RecognizedPage): TagDraft {
-  const isReceipt = page.lines.some((line) => /SUBTOTAL/i.test(line.text));
-  const lines = isReceipt ? [] : [...page.lines].sort((a, b) => a.corners[0][1] - b.corners[0][1]);
-  const texts = lines.map((line) => line.text.trim());
-  const prices = lines
-    .filter((line) => /^\d+\.\d\d$/.test(line.text))
-    .sort((a, b) => getHeight(b) - getHeight(a));
-  const description = texts.filter((text) => /^[A-Z][^a-z]+$/.test(text) && !/PRICE/.test(text)).slice(0, 3);
+/** Reads the tag that holds price, or the most prominent tag when there is no price. */
+function readTag(boxes: TextBox[], price?: PriceBox): TagDraft | null {
+  const number = findItemNumber(boxes, price?.box);
+  if (!price && !number) return null;
+  const tagBoxes = boxes.filter(
+    (box) =>
+      (!price || isAbovePrice(box, price.box)) &&
+      (!number || getCenterY(box) > getCenterY(number.box) + 0.3 * number.box.height),
+  );
+  const description = findDescription(tagBoxes, number?.box);
+  if (price && price.box.height < MIN_PRICE_HEIGHT * description.lineHeight) return null;
+
+  const amount = price?.amount ?? null;
+  const wasPrice = price && amount !== null ? findWasPrice(tagBoxes, price.box, amount) : null;
   return {
-    itemNumber: texts.find((text) => /^\d{4,8}$/.test(text)) ?? null,
-    description: description.join(' ') || null,
-    price: prices[0]?.text ?? null,
-    wasPrice: null,
-    hasAsterisk: texts.includes('*'),
-    isPerPound: false,
-    isReceipt,
+    ...EMPTY_DRAFT,
+    itemNumber: number?.itemNumber ?? null,
+    description: description.text,
+    price: amount === null ? null : toAmount(amount),
+    wasPrice: wasPrice === null ? null : toAmount(wasPrice),
+    hasAsterisk: number !== undefined && hasCornerAsterisk(boxes, number.box, price?.box),
+    isPerPound: description.isPerPound,
   };
+}
+
+/** Parses the photo of a shelf tag. Of several tags, it reads the one with the tallest, most central price. */
+export function parseTag(page: RecognizedPage): TagDraft {
+  if (isReceiptPhoto(page)) return { ...EMPTY_DRAFT, isReceipt: true };
+  const boxes = joinAdjacentBoxes(getUprightBoxes(page));
+  const price = findPrice(boxes, Math.hypot(page.width, page.height) / 2);
+  return readTag(boxes, price) ?? readTag(boxes) ?? { ...EMPTY_DRAFT };
 }

@@ -1,0 +1,124 @@
+import type { Cents } from '@/utils/money';
+
+import { findBest } from '../collections';
+
+import { createRow, type Row, type RowKind } from './rows';
+
+/** A row to which an amount can belong. */
+export interface Candidate {
+  rowIndex: number;
+  /** The penalty for their distance. */
+  cost: number;
+  /** The amount's vertical offset from the row, in rows. It changes slowly along curled paper. */
+  offset: number;
+}
+
+export interface LoneAmount {
+  amount: Cents;
+  candidates: Candidate[];
+  /** The last row above the amount, or -1. */
+  precedingRowIndex: number;
+}
+
+/** A partial alignment, as a linked list from its last pair. */
+interface Alignment extends Omit<Candidate, 'cost'> {
+  amountIndex: number;
+  score: number;
+  previous?: Alignment;
+}
+
+const BEAM_WIDTH = 16;
+const OFFSET_CHANGE_COST = 2.5;
+
+const FULL_SCORE = 3;
+const WEAK_SCORE = 1.2;
+const SCORE_BY_KIND: Partial<Record<RowKind, number>> = {
+  fee: FULL_SCORE,
+  quantity: FULL_SCORE,
+  subtotal: FULL_SCORE,
+  tax: FULL_SCORE,
+  total: FULL_SCORE,
+  footer: WEAK_SCORE,
+};
+
+/** How strongly a row's text predicts this amount. */
+function getPairScore(row: Row, amount: Cents): number {
+  if (row.kind === 'savings') return amount < 0 ? FULL_SCORE + 1 : WEAK_SCORE;
+  if (row.kind !== 'item') return SCORE_BY_KIND[row.kind] ?? 0;
+  const isCompleteItem = row.numberText !== '' && row.description !== null && !row.isLowerCase;
+  if (isCompleteItem) return amount < 0 ? WEAK_SCORE : FULL_SCORE;
+  return row.numberText.length > 3 ? WEAK_SCORE + 0.5 : WEAK_SCORE;
+}
+
+function extendBest(
+  beam: Alignment[],
+  candidate: Candidate,
+  amountIndex: number,
+  gain: number,
+): Alignment | null {
+  const getScore = ({ score, offset, previous }: Alignment) =>
+    score + gain - (previous ? OFFSET_CHANGE_COST * (candidate.offset - offset) ** 2 : 0);
+  const previous = findBest(
+    beam.filter(({ rowIndex }) => rowIndex < candidate.rowIndex),
+    getScore,
+  );
+  if (!previous) return null;
+  return {
+    rowIndex: candidate.rowIndex,
+    offset: candidate.offset,
+    amountIndex,
+    score: getScore(previous),
+    previous,
+  };
+}
+
+/** Keeps the best alignments that end in distinct rows. */
+function pruneBeam(alignments: Alignment[]): Alignment[] {
+  const bestByRowIndex = new Map<number, Alignment>();
+  for (const alignment of alignments.sort((a, b) => b.score - a.score)) {
+    if (!bestByRowIndex.has(alignment.rowIndex)) bestByRowIndex.set(alignment.rowIndex, alignment);
+  }
+  return [...bestByRowIndex.values()].slice(0, BEAM_WIDTH);
+}
+
+/** Returns the row index for each assigned amount index, by beam search. */
+function findBestAlignment(rows: Row[], amounts: LoneAmount[]): Map<number, number> {
+  let beam: Alignment[] = [{ rowIndex: -1, amountIndex: -1, offset: 0, score: 0 }];
+  amounts.forEach(({ amount, candidates }, amountIndex) => {
+    const extensions = candidates.flatMap((candidate) => {
+      const row = rows[candidate.rowIndex];
+      const gain = row ? getPairScore(row, amount) - candidate.cost : 0;
+      return (gain > 0 && extendBest(beam, candidate, amountIndex, gain)) || [];
+    });
+    beam = pruneBeam([...beam, ...extensions]);
+  });
+
+  const rowIndexByAmountIndex = new Map<number, number>();
+  for (let pair = beam[0]; pair?.previous; pair = pair.previous) {
+    rowIndexByAmountIndex.set(pair.amountIndex, pair.rowIndex);
+  }
+  return rowIndexByAmountIndex;
+}
+
+/**
+ * Assigns amounts to rows so that both stay in order. The nearest row can be the wrong one, because curled
+ * paper shifts the amount column. An amount whose label was not read becomes a row of its own.
+ */
+export function alignAmounts(rows: Row[], amounts: LoneAmount[]): Row[] {
+  const rowIndexByAmountIndex = findBestAlignment(rows, amounts);
+  const groups = rows.map((row) => [row]);
+  const leadingRows: Row[] = [];
+  let lastAssignedIndex = -1;
+
+  amounts.forEach(({ amount, precedingRowIndex }, amountIndex) => {
+    const rowIndex = rowIndexByAmountIndex.get(amountIndex) ?? -1;
+    const row = rows[rowIndex];
+    if (row) {
+      groups[rowIndex]?.splice(0, 1, row.amount === null ? { ...row, amount } : createRow(row.text, amount));
+      lastAssignedIndex = rowIndex;
+    } else {
+      (groups[Math.max(lastAssignedIndex, precedingRowIndex)] ?? leadingRows).push(createRow('', amount));
+    }
+  });
+  return [...leadingRows, ...groups.flat()];
+}

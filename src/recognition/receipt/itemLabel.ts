@@ -1,0 +1,81 @@
+import { countMatches, parseDigits, restoreLetters } from '../text/characters';
+
+const MAX_ITEM_NUMBER_LENGTH = 7;
+/** The width of a printed receipt's description column, in characters. */
+const DESCRIPTION_WIDTH = 12;
+const UNIT = /^(?:LBS?|OZ|CT|PK|PC|DZ|KG|GAL|ML|IN|FT|QT|L|G)\b/;
+
+export interface ItemLabel {
+  itemNumber: string | null;
+  /** The characters in the number column, kept when they are not a valid itemNumber. */
+  numberText: string;
+  description: string | null;
+}
+
+type NumberAndRest = [numberText: string, rest: string];
+
+/** Removes the E or F column and stray marks before the item number. */
+export function removeLeadingFlags(text: string): string {
+  return text
+    .replace(/^(?:[^\dA-Z/]+|[EF]+(?=[ \d]|$)|[A-Z](?= \d{3}))+/, '')
+    .replace(/^\d (?=\d{7}\b|000\d)/, '');
+}
+
+/** Splits a token such as "30669BANANAS", whose space was lost. */
+function splitAttachedDescription(token: string, rest: string): NumberAndRest | null {
+  const match = /^(\d[\dOBIS]+\d)([A-Z*%]{2}.*|[A-Z*%][^A-Z\d].*)$/.exec(token);
+  if (!match) return null;
+  const [, digits = '', letters = ''] = match;
+  const splitAt = (index: number): NumberAndRest => [token.slice(0, index), `${token.slice(index)} ${rest}`];
+
+  if (digits.length > MAX_ITEM_NUMBER_LENGTH + 2) return null;
+  if (digits.length > MAX_ITEM_NUMBER_LENGTH) return splitAt(MAX_ITEM_NUMBER_LENGTH);
+  // ORG is the most common first word, and its O is often read as a zero.
+  if (digits.endsWith('0') && letters.startsWith('RG')) return splitAt(digits.length - 1);
+  // In "37414LB" the boundary between the item number and the size is unknown.
+  if (UNIT.test(letters) || letters.startsWith('%')) return [`${digits}?`, `${letters} ${rest}`];
+  return splitAt(digits.length);
+}
+
+/** Joins "12003 45 ORG OAT BAR", unless the second number starts the description, as in "6100 3 LB SLAW". */
+function joinSplitNumber(token: string, rest: string): NumberAndRest | null {
+  const [, fragment = '', description = ''] = /^(\S+) (.*[A-Z].*)$/.exec(rest) ?? [];
+  const isNumber = /^\d+$/.test(fragment) && token.length + fragment.length <= MAX_ITEM_NUMBER_LENGTH;
+  if (!isNumber || UNIT.test(description)) return null;
+  return fragment.length > 3 || rest.length > DESCRIPTION_WIDTH ? [token + fragment, description] : null;
+}
+
+function splitNumberColumn(text: string): NumberAndRest {
+  const [firstToken = '', ...otherTokens] = text.split(' ');
+  const rest = otherTokens.join(' ');
+  // A marker line across the number adds punctuation to it.
+  const token = firstToken.replace(/[.,:;'"`|_-]+(?=\d|$)/g, '');
+
+  const isSize = token.length <= 2 && UNIT.test(rest);
+  if (isSize) return ['', text];
+  const attached = splitAttachedDescription(token, rest);
+  if (attached) return attached;
+  if (parseDigits(token)) return joinSplitNumber(token, rest) ?? [token, rest];
+  const isDamagedNumber = countMatches(token, /\d/g) >= Math.max(3, token.length - 2) && !token.includes('/');
+  return isDamagedNumber ? [token, rest] : ['', text];
+}
+
+/** Returns digits without leading zeros, or null when numberText cannot be an item number. */
+export function toItemNumber(numberText: string): string | null {
+  const digits = parseDigits(numberText)?.replace(/^0+/, '');
+  return digits && numberText.length <= MAX_ITEM_NUMBER_LENGTH ? digits : null;
+}
+
+function cleanDescription(text: string): string | null {
+  const description = text
+    // No description has this many digits, and a member number does.
+    .replace(/\d(?:[ -]?\d){7,}/g, '')
+    .replace(/^[^A-Z\d]+|[^A-Z\d%)+"']+$/g, '');
+  return /[A-Z].*[A-Z\d]|\d.*[A-Z]/.test(description) ? restoreLetters(description) : null;
+}
+
+/** Parses the text before an item's amount, such as "1200345 ORG OAT BAR". */
+export function parseItemLabel(text: string): ItemLabel {
+  const [numberText, rest] = splitNumberColumn(text);
+  return { itemNumber: toItemNumber(numberText), numberText, description: cleanDescription(rest) };
+}

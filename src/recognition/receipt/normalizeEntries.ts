@@ -1,0 +1,108 @@
+import { findMostFrequent, groupValues } from '../collections';
+import { hasShelfPriceEnding } from '../text/amounts';
+import { getLetterKey } from '../text/characters';
+
+import type { Row } from './rows';
+
+/** The quantity that a "2 @ 4.99" row gives to entry, or null when their amounts disagree. */
+function getMatchingQuantity(quantityRow: Row, entry: Row): number | null {
+  if (entry.amount === null) return quantityRow.quantity;
+  const total = Math.abs(entry.amount);
+  if (quantityRow.amount && total % quantityRow.amount === 0) return total / Math.abs(quantityRow.amount);
+  // The unit price is misread or missing.
+  return total % quantityRow.quantity === 0 ? quantityRow.quantity : null;
+}
+
+/** A quantity row whose @ was lost or misread resembles an item: "2 4.99", "204.99". */
+function restoreQuantityRow(row: Row, nextRow?: Row): Row {
+  if (row.kind !== 'item' || row.description !== null || !row.amount || !nextRow?.amount) return row;
+  const digits = row.numberText + row.amount;
+  for (const quantityLength of [1, 2]) {
+    const quantity = Number(digits.slice(0, quantityLength));
+    const unitPrice = Math.abs(nextRow.amount) / quantity;
+    if (
+      quantity > 1 &&
+      Number.isInteger(unitPrice) &&
+      new RegExp(`^${quantity}\\d?${unitPrice}$`).test(digits)
+    ) {
+      return { ...row, kind: 'quantity', quantity, amount: unitPrice };
+    }
+  }
+  return row;
+}
+
+/** Moves each quantity row's count to the entry that follows it. */
+function applyQuantities(entries: Row[]): Row[] {
+  const rows = entries.map((row, index) => restoreQuantityRow(row, entries[index + 1]));
+  return rows.flatMap((row, index) => {
+    const quantityRow = rows[index - 1];
+    if (row.kind === 'quantity') return [];
+    if (quantityRow?.kind !== 'quantity') return row;
+    const quantity = getMatchingQuantity(quantityRow, row);
+    // Neither amount can be trusted when the total is not a multiple of the quantity.
+    if (!quantity) return { ...row, quantity: quantityRow.quantity, amount: null };
+    return { ...row, quantity, amount: row.amount ?? (quantityRow.amount && quantityRow.amount * quantity) };
+  });
+}
+
+function getDescriptionKey(row: Row): string {
+  return `${getLetterKey(row.description ?? '')} ${Math.abs(row.amount ?? 0)}`;
+}
+
+/** Copies an unread item number or amount from another unit of the same item. */
+function fillFromRepeatedLines(entries: Row[]): Row[] {
+  const items = entries.filter((row) => row.kind === 'item');
+  const itemsByDescription = groupValues(items, getDescriptionKey);
+  const itemsByNumber = groupValues(items, (row) => row.itemNumber);
+
+  return entries.map((row) => {
+    if (row.kind !== 'item') return row;
+    if (row.itemNumber === null && row.description !== null) {
+      const twins = itemsByDescription.get(getDescriptionKey(row)) ?? [];
+      return { ...row, itemNumber: findMostFrequent(twins.map((twin) => twin.itemNumber)) };
+    }
+    if (row.itemNumber !== null && row.amount === null) {
+      const twins = (itemsByNumber.get(row.itemNumber) ?? []).filter(
+        (twin) => twin.quantity === row.quantity,
+      );
+      const amount = findMostFrequent(twins.map((twin) => twin.amount));
+      return amount !== null && amount > 0 && hasShelfPriceEnding(amount) ? { ...row, amount } : row;
+    }
+    return row;
+  });
+}
+
+/**
+ * Gives each amount the sign with which it counts in the subtotal, since a minus sign is easily lost.
+ * Savings are negative, and a VOID reverses the item after it together with that item's savings.
+ */
+function applySigns(entries: Row[]): Row[] {
+  const seenItemNumbers = new Set<string | null>();
+  let isAfterVoid = false;
+  let isAfterVoidedItem = false;
+
+  return entries.flatMap((row) => {
+    if (row.kind === 'void') {
+      isAfterVoid = true;
+      return [];
+    }
+    const isNegative = (row.amount ?? 0) < 0;
+    const isRepeat = row.itemNumber !== null && seenItemNumbers.has(row.itemNumber);
+    const isVoidedItem =
+      row.kind === 'item' && (isAfterVoid ? isNegative || isRepeat : isNegative && isRepeat);
+    const isVoidedSavings = row.kind === 'savings' && !isNegative && (isAfterVoid || isAfterVoidedItem);
+    if (row.kind === 'item') seenItemNumbers.add(row.itemNumber);
+    [isAfterVoid, isAfterVoidedItem] = [false, isVoidedItem];
+
+    if (row.amount === null || isVoidedSavings) return row;
+    if (isVoidedItem || row.kind === 'savings') return { ...row, amount: -Math.abs(row.amount) };
+    if (row.kind !== 'item' || !isNegative) return row;
+    // Any other negative amount is savings whose slash was not read.
+    return { ...row, kind: 'savings', itemNumber: null, numberText: /\d+$/.exec(row.text)?.[0] ?? '' };
+  });
+}
+
+/** Reduces entries to item, savings and fee rows whose amounts sum to the subtotal. */
+export function normalizeEntries(entries: Row[]): Row[] {
+  return applySigns(fillFromRepeatedLines(applyQuantities(entries)));
+}

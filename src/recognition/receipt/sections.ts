@@ -1,0 +1,83 @@
+import type { Cents } from '@/utils/money';
+
+import type { Row, RowKind } from './rows';
+
+export interface ReceiptSections {
+  /** The item, savings, fee, quantity and void rows. */
+  entries: Row[];
+  /** Numbers without a label, which can be what remains of an unread amount. */
+  fragments: string[];
+  hasHeader: boolean;
+  hasFooter: boolean;
+  /** The printed subtotal and the total minus the tax, where they were read. */
+  subtotals: Cents[];
+}
+
+const ENTRY_KINDS: RowKind[] = ['item', 'savings', 'fee', 'quantity', 'void'];
+const FOOTER_KINDS: RowKind[] = ['tax', 'total', 'footer'];
+const STREET =
+  /\b(?:ROAD|RD|STREET|ST|AVE|AVENUE|BLVD|BOULEVARD|DRIVE|DR|WAY|PKWY|PARKWAY|HWY|HIGHWAY|LANE|LN)\b/;
+
+function isPricedItem(row: Row): boolean {
+  return row.kind === 'item' && row.numberText !== '' && row.amount !== null;
+}
+
+function findEndIndex(rows: Row[]): number {
+  // A cashier can print a subtotal and then scan more items.
+  const subtotalIndex = rows.findLastIndex((row) => row.kind === 'subtotal');
+  if (subtotalIndex >= 0) return subtotalIndex;
+  const lastItemIndex = rows.findLastIndex((row) => isPricedItem(row) && row.numberText.length > 2);
+  const footerIndex = rows.findIndex(
+    (row, index) => index > lastItemIndex && FOOTER_KINDS.includes(row.kind),
+  );
+  if (footerIndex < 0) return rows.length;
+  return lastItemIndex < 0 && rows[footerIndex]?.kind === 'footer' ? 0 : footerIndex;
+}
+
+function findStartIndex(rows: Row[]): number {
+  const firstItemIndex = rows.findIndex(isPricedItem);
+  const headerRows = firstItemIndex < 0 ? rows : rows.slice(0, firstItemIndex);
+  return (
+    headerRows.findLastIndex(
+      (row) => row.kind === 'member' || (row.amount === null && STREET.test(row.text)),
+    ) + 1
+  );
+}
+
+/** A digital receipt wraps a long description onto the rows above and below its number. */
+function joinWrappedDescriptions(rows: Row[]): Row[] {
+  const getWrappedText = (row?: Row) =>
+    row?.kind === 'item' && row.numberText === '' && row.amount === null ? row.description : null;
+  return rows.map((row, index) => {
+    if (row.kind !== 'item' || row.numberText === '' || row.description !== null) return row;
+    const parts = [getWrappedText(rows[index - 1]), getWrappedText(rows[index + 1])];
+    return { ...row, description: parts.filter(Boolean).join(' ') || null };
+  });
+}
+
+function isEntry(row: Row): boolean {
+  if (row.kind !== 'item') return ENTRY_KINDS.includes(row.kind);
+  return row.amount !== null || (row.numberText !== '' && row.description !== null && !row.isLowerCase);
+}
+
+function findSubtotals(footerRows: Row[]): Cents[] {
+  const [subtotal, tax, total] = (['subtotal', 'tax', 'total'] as const).map(
+    (kind) => footerRows.find((row) => row.kind === kind)?.amount ?? null,
+  );
+  const untaxedTotal = typeof total === 'number' && typeof tax === 'number' ? total - tax : null;
+  return [subtotal, untaxedTotal].filter((amount) => typeof amount === 'number');
+}
+
+/** Separates the purchases of one page from its header and footer. */
+export function splitSections(rows: Row[]): ReceiptSections {
+  const endIndex = findEndIndex(rows);
+  const startIndex = findStartIndex(rows.slice(0, endIndex));
+  const bodyRows = rows.slice(startIndex, endIndex);
+  return {
+    entries: joinWrappedDescriptions(bodyRows).filter(isEntry),
+    fragments: bodyRows.flatMap((row) => /(?:^|[ .])(\d{2,6})(?: ?[A-Z])?$/.exec(row.text)?.[1] ?? []),
+    hasHeader: startIndex > 0,
+    hasFooter: endIndex < rows.length,
+    subtotals: findSubtotals(rows.slice(endIndex)),
+  };
+}

@@ -1,0 +1,110 @@
+import type { Cents } from '@/utils/money';
+
+import { isMostlyLowerCase, normalizeText } from '../text/characters';
+
+import { alignAmounts, type LoneAmount } from './alignAmounts';
+import { isFlag, parseLoneAmount, parseRow, type Row } from './rows';
+
+/**
+ * Plain text lists some labels, then their amounts. These are the costs of taking a label from the block
+ * before an amount's block, the block after it, and the two blocks before that.
+ */
+const COST_BY_BLOCK_DISTANCE = new Map([
+  [0, 0],
+  [1, 0.4],
+  [-1, 1.6],
+  [-2, 2.2],
+]);
+/** How far a label's index in its block can be from the amount's index in its own. */
+const SEARCH_RADIUS = 15;
+/** Breaks a tie in favor of the nearer label. */
+const DISTANCE_COST = 0.001;
+
+function isNumberOnly(row: Row): boolean {
+  return row.kind === 'item' && row.numberText.length > 2 && row.description === null && row.amount === null;
+}
+
+function isLabelWithoutNumber(row: Row): boolean {
+  if (row.kind === 'savings') return row.text.startsWith('/');
+  return row.kind === 'item' && row.numberText === '' && row.description !== null;
+}
+
+function countConsecutiveRows(rows: Row[], startIndex: number, isMatch: (row: Row) => boolean): number {
+  let index = startIndex;
+  for (let row = rows[index]; row && isMatch(row); row = rows[index]) index += 1;
+  return index - startIndex;
+}
+
+/** Joins a column of numbers with the column of as many descriptions that follows it. */
+function joinNumberColumns(rows: Row[]): Row[] {
+  const isNumber = (row: Row) => isNumberOnly(row) || (row.kind === 'savings' && /^\d+$/.test(row.text));
+  const joinedRows: Row[] = [];
+  let index = 0;
+  while (index < rows.length) {
+    const count = countConsecutiveRows(rows, index, isNumber);
+    const numbers = rows.slice(index, index + Math.max(count, 1));
+    const labels = rows.slice(index + count, index + 2 * count);
+    const isColumnPair = count > 0 && labels.length === count && labels.every(isLabelWithoutNumber);
+    numbers.forEach((row, offset) => {
+      joinedRows.push(isColumnPair ? parseRow(`${row.text} ${labels[offset]?.text}`) : row);
+    });
+    index += isColumnPair ? 2 * count : numbers.length;
+  }
+  return joinedRows;
+}
+
+/** Consecutive labels without an amount, and the lone amounts that follow them. */
+interface Block {
+  rowIndexes: number[];
+  amounts: { amount: Cents; precedingRowIndex: number }[];
+}
+
+function splitBlocks(lines: Row[]): { rows: Row[]; blocks: Block[] } {
+  const rows: Row[] = [];
+  let block: Block = { rowIndexes: [], amounts: [] };
+  const blocks = [block];
+  for (const line of lines) {
+    const amount = parseLoneAmount(line.text);
+    if (amount !== null) {
+      block.amounts.push({ amount, precedingRowIndex: rows.length - 1 });
+      continue;
+    }
+    if (
+      block.amounts.length > 0 ||
+      (line.amount !== null && line.kind !== 'quantity' && block.rowIndexes.length > 0)
+    ) {
+      block = { rowIndexes: [], amounts: [] };
+      blocks.push(block);
+    }
+    if (line.amount === null) block.rowIndexes.push(rows.length);
+    rows.push(line);
+  }
+  return { rows, blocks };
+}
+
+function locateAmounts(blocks: Block[]): LoneAmount[] {
+  return blocks.flatMap(({ amounts }, blockIndex) =>
+    amounts.map(({ amount, precedingRowIndex }, index) => {
+      const candidates = [...COST_BY_BLOCK_DISTANCE].flatMap(([blockDistance, blockCost]) =>
+        (blocks[blockIndex + blockDistance]?.rowIndexes ?? [])
+          .slice(Math.max(0, index - SEARCH_RADIUS), index + SEARCH_RADIUS)
+          .map((rowIndex) => ({
+            rowIndex,
+            offset: 0,
+            cost: blockCost + DISTANCE_COST * Math.abs(precedingRowIndex - rowIndex),
+          })),
+      );
+      return { amount, precedingRowIndex, candidates };
+    }),
+  );
+}
+
+/** Rebuilds the printed rows from plain text, in which a row's columns can be separate lines. */
+export function readTextRows(text: string): Row[] {
+  const lines = text
+    .split(/[\r\n]+/)
+    .map((line) => parseRow(normalizeText(line), isMostlyLowerCase(line)))
+    .filter((line) => !isFlag(line.text));
+  const { rows, blocks } = splitBlocks(joinNumberColumns(lines));
+  return alignAmounts(rows, locateAmounts(blocks));
+}
