@@ -1,0 +1,3 @@
+from tagdrop.application import create_app
+
+__all__ = ["create_app"]

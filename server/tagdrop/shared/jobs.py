@@ -1,0 +1,52 @@
+"""The Celery application. Declare a task with `@shared_task(name=...)` in a module's `tasks.py`."""
+
+from functools import partial
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask, current_app
+from kombu.exceptions import OperationalError
+from redis import RedisError
+
+from tagdrop.shared.database import run_after_commit
+from tagdrop.shared.settings import REDIS_SOCKET_OPTIONS
+
+PROCESS_OBSERVATIONS_TASK = "observations.process"
+
+
+def init_celery(app: Flask) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=app.config["REDIS_URL"],
+        broker_transport_options={
+            **REDIS_SOCKET_OPTIONS,
+            "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
+            # Together with task_publish_retry, this bounds a request's wait when Redis hangs.
+            "max_retries": 0,
+        },
+        task_publish_retry=False,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_time_limit=15 * 60,
+        worker_prefetch_multiplier=1,
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery
+
+
+def enqueue_task(task_name: str) -> None:
+    """Start a scheduled task early. If Redis is down, its next scheduled run does the work."""
+    try:
+        current_app.extensions["celery"].send_task(task_name, ignore_result=True)
+    except (OperationalError, RedisError) as error:
+        current_app.logger.warning("Could not enqueue %s: %s", task_name, error)
+
+
+def enqueue_after_commit(task_name: str) -> None:
+    run_after_commit(partial(enqueue_task, task_name))

@@ -1,0 +1,23 @@
+"""Entry point of `celery -A tagdrop.worker worker` and `celery -A tagdrop.worker beat`."""
+
+from celery import Celery
+from celery.schedules import crontab
+
+from tagdrop import create_app
+
+flask_app = create_app()
+app: Celery = flask_app.extensions["celery"]
+
+app.conf.imports = [
+    "tagdrop.modules.devices.tasks",
+    "tagdrop.modules.media.tasks",
+    "tagdrop.modules.deals.tasks",
+]
+
+# Every task finds its work in PostgreSQL, so the next run makes up for a lost or failed one.
+app.conf.beat_schedule = {
+    "expire-deals": {"task": "deals.expire", "schedule": 60},
+    "notify-operator": {"task": "deals.notify_operator", "schedule": 60},
+    "delete-unused-photos": {"task": "media.delete_unused", "schedule": crontab(10, 9)},
+    "delete-old-idempotency-keys": {"task": "devices.delete_old_keys", "schedule": crontab(20, 9)},
+}

@@ -1,0 +1,75 @@
+"""A shopper's sighting of a clearance price: a post, or a confirmation of an existing deal."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from tagdrop.modules.deals import service as deals
+from tagdrop.modules.deals.models import DealStatus
+from tagdrop.modules.media.models import PhotoPurpose
+from tagdrop.modules.media.service import attach_photo, validate_photo
+from tagdrop.modules.observations.items import infer_was_price
+from tagdrop.modules.observations.service import record_deal_observation
+from tagdrop.modules.warehouses.service import get_time_zone
+from tagdrop.shared.database import Row
+from tagdrop.shared.jobs import PROCESS_OBSERVATIONS_TASK, enqueue_after_commit
+
+
+def publish_deal(device_id: UUID, post: dict[str, Any]) -> tuple[Row, bool]:
+    """Return the new deal and True, or the deal that `post` duplicates and False."""
+    warehouse_id, item_number, price = post["warehouse_id"], post["item_number"], post["price"]
+    captured_at = deals.clamp_capture_time(post.get("captured_at"))
+    time_zone = get_time_zone(warehouse_id)
+
+    deals.lock_item(warehouse_id, item_number)
+    duplicate_id = deals.find_duplicate_id(warehouse_id, item_number, price, captured_at)
+    if duplicate_id:
+        validate_photo(device_id, post["photo_url"], PhotoPurpose.DEAL, "photoUrl")
+        deals.extend_deal(duplicate_id, captured_at)
+    deal_id = duplicate_id or create_deal(device_id, post, captured_at)
+
+    record_deal_observation(
+        deal_id=deal_id,
+        device_id=device_id,
+        warehouse_id=warehouse_id,
+        item_number=item_number,
+        price=price,
+        observed_at=captured_at,
+        observed_on=captured_at.astimezone(time_zone).date(),
+    )
+    enqueue_after_commit(PROCESS_OBSERVATIONS_TASK)
+    return deals.get_deal(deal_id, device_id), duplicate_id is None
+
+
+def create_deal(device_id: UUID, post: dict[str, Any], captured_at: datetime) -> UUID:
+    photo = attach_photo(device_id, post["photo_url"], PhotoPurpose.DEAL, "photoUrl")
+    values = {name: post[name] for name in post.keys() - {"photo_url", "captured_at"}}
+    if values.get("was_price") is None:
+        values["was_price"] = infer_was_price(
+            post["warehouse_id"], post["item_number"], post["price"]
+        )
+    values.update(photo_id=photo.id, blur_hash=photo.blur_hash, posted_by=device_id)
+    return deals.insert_deal(values, captured_at)
+
+
+def confirm_deal(deal_id: UUID, device_id: UUID, captured_at: datetime | None) -> None:
+    """Record that the deal is still on the shelf. A sold-out deal needs a new post instead."""
+    deal = deals.lock_visible_deal(deal_id)
+    if deal.status != DealStatus.ACTIVE:
+        return
+    captured_at = deals.clamp_capture_time(captured_at)
+    captured_on = captured_at.astimezone(get_time_zone(deal.warehouse_id)).date()
+    if not deals.record_confirmation(deal_id, device_id, captured_on):
+        return
+
+    deals.extend_deal(deal_id, captured_at)
+    record_deal_observation(
+        deal_id=deal_id,
+        device_id=device_id,
+        warehouse_id=deal.warehouse_id,
+        item_number=deal.item_number,
+        price=deal.price,
+        observed_at=captured_at,
+        observed_on=captured_on,
+    )
+    enqueue_after_commit(PROCESS_OBSERVATIONS_TASK)
