@@ -6,7 +6,7 @@ export const SHORT_RECEIPT_ITEMS: SampleReceiptItem[] = [
   { itemNumber: '700456', description: 'BATH TOWEL', price: '19.99', isTaxable: true },
   { itemNumber: '800123', description: 'CAGE FREE EGGS', price: '4.99', quantity: 2 },
   { itemNumber: '31842', description: 'CHICKEN THIGHS', price: '21.43' },
-  { itemNumber: '1738492', description: 'HEADPHONES', price: '149.99', isTaxable: true },
+  { itemNumber: '1533906', description: 'GAME CONTROLLER', price: '59.99', isTaxable: true },
   { itemNumber: '512599', description: 'PAPER TOWELS', price: '23.49', isTaxable: true },
 ];
 

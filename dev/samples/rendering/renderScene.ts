@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { loadSync, type Font } from 'opentype.js';
+import { parse, type Font } from 'opentype.js';
 import sharp from 'sharp';
 
 import {
@@ -15,13 +15,17 @@ import {
 const ICON_VIEW_BOX = '0 0 32 32';
 const ICON_PIXELS = 400;
 
+function loadFont(filePath: string): Font {
+  return parse(new Uint8Array(readFileSync(filePath)).buffer);
+}
+
 // Text is drawn as outlines, so the result does not depend on the system's fonts.
 const FONTS: Record<Typeface, Font> = {
-  condensed: loadSync(
+  condensed: loadFont(
     require.resolve('@fontsource/roboto-condensed/files/roboto-condensed-latin-700-normal.woff'),
   ),
-  serif: loadSync(require.resolve('@fontsource/roboto-slab/files/roboto-slab-latin-700-normal.woff')),
-  monospace: loadSync(require.resolve('@fontsource/roboto-mono/files/roboto-mono-latin-500-normal.woff')),
+  serif: loadFont(require.resolve('@fontsource/roboto-slab/files/roboto-slab-latin-700-normal.woff')),
+  monospace: loadFont(require.resolve('@fontsource/roboto-mono/files/roboto-mono-latin-500-normal.woff')),
 };
 
 let iconSet: Record<string, { body: string }> | undefined;
@@ -55,8 +59,15 @@ async function drawIcons(icons: SceneIcon[]): Promise<string> {
 
 function drawText(line: SceneText): string {
   const font = FONTS[line.typeface];
-  const scale = getTextWidth(line) / font.getAdvanceWidth(line.text, line.size);
-  const outline = font.getPath(line.text, 0, 0, line.size).toPathData(2);
+  let outline = '';
+  let advance = 0;
+  // Glyph by glyph, because Font.getPath throws on these fonts' substitution tables.
+  for (const character of line.text) {
+    const glyph = font.charToGlyph(character);
+    outline += glyph.getPath(advance, 0, line.size).toPathData(2);
+    advance += ((glyph.advanceWidth ?? 0) * line.size) / font.unitsPerEm;
+  }
+  const scale = getTextWidth(line) / advance;
   const transform = `translate(${getTextLeft(line)} ${line.baseline}) scale(${scale} 1)`;
   const path = `<path d="${outline}" transform="${transform}" fill="#1b1b1b"/>`;
   return line.isSmudged ? `<g filter="url(#blur)">${path}</g>` : path;

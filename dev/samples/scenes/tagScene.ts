@@ -15,7 +15,7 @@ const HEIGHT = 900;
 const SHELF_TOP = 480;
 const TAG = { left: 320, top: 450, right: 880, bottom: 775 };
 const MARGIN = 28;
-const DESCRIPTION_LINE_LENGTH = 22;
+const DESCRIPTION_LINE_LENGTH = 23;
 
 const WALL_GRADIENTS = [
   ['#cfd6dc', '#a9b6c0'],
@@ -43,9 +43,9 @@ function drawShelf(variant: number): string {
     <rect y="${SHELF_TOP + 120}" width="${WIDTH}" height="${HEIGHT}" fill="url(#bay)"/>`;
 }
 
-function wrapDescription(description: string): string[] {
+function wrapText(text: string): string[] {
   const lines: string[] = [];
-  for (const word of description.toUpperCase().replaceAll(',', '').split(' ')) {
+  for (const word of text.split(' ')) {
     const extendedLine = `${lines.at(-1)} ${word}`;
     if (lines.length > 0 && extendedLine.length <= DESCRIPTION_LINE_LENGTH) {
       lines[lines.length - 1] = extendedLine;
@@ -53,7 +53,12 @@ function wrapDescription(description: string): string[] {
       lines.push(word);
     }
   }
-  return lines.slice(0, 2);
+  return lines;
+}
+
+/** At most two lines. A comma starts a new one. */
+function wrapDescription(description: string): string[] {
+  return description.toUpperCase().split(', ').flatMap(wrapText).slice(0, 2);
 }
 
 function layOutTag(tag: SampleTag): SceneText[] {
@@ -72,7 +77,7 @@ function layOutTag(tag: SampleTag): SceneText[] {
     ...wrapDescription(tag.description).map((text, index): SceneText => ({
       text,
       typeface: 'serif',
-      size: 35,
+      size: 34,
       x: left,
       baseline: TAG.top + 110 + index * 41,
     })),

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { renderCameraPhotos } from '../../../dev/samples/rendering/photoFiles';
+import { PROJECT_DIRECTORY } from '../../../dev/scripts/stack/environment';
+import { runProgram } from '../../../dev/scripts/stack/programs';
+
+import type { CleanupStack } from './cleanupStack';
+
+async function exportPreview(outputDirectory: string): Promise<void> {
+  // Without minification the export is faster and stack traces are readable.
+  const args = ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory, 'dev'];
+  await runProgram('npx', args, {
+    directory: PROJECT_DIRECTORY,
+    environment: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+async function createTemporaryPath(cleanup: CleanupStack): Promise<string> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'tagdrop-preview-'));
+  cleanup.add(() => rm(directory, { recursive: true, force: true }));
+  return path.join(directory, 'export');
+}
+
+/** Exports and serves the dev entry point, and returns its URL. An export in E2E_PREVIEW_DIRECTORY is kept and reused. */
+export async function startPreview(cleanup: CleanupStack): Promise<string> {
+  const directory = path.resolve(process.env.E2E_PREVIEW_DIRECTORY || (await createTemporaryPath(cleanup)));
+  // The export would delete the contents of an existing directory.
+  if (!existsSync(directory)) await exportPreview(directory);
+  if (!existsSync(path.join(directory, 'index.html')))
+    throw new Error(`${directory} is not an export of the preview`);
+  await renderCameraPhotos(directory);
+  const server = createServer(sirv(directory, { single: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  cleanup.add(async () => server.close().closeAllConnections());
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
