@@ -1,5 +1,6 @@
 """Device authentication. The device id is a credential: never log it or put it in a response."""
 
+import hashlib
 import re
 from collections.abc import Callable
 from typing import Any, TypeVar
@@ -17,6 +18,11 @@ ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
 def parse_uuid(value: object) -> UUID | None:
     return UUID(value) if isinstance(value, str) and UUID_PATTERN.fullmatch(value) else None
+
+
+def hash_device_id(device_id: UUID) -> str:
+    """Return a name for the device that keeps the credential out of Redis and of logs."""
+    return hashlib.sha256(device_id.bytes).hexdigest()[:32]
 
 
 def allow_anonymous(view: ViewT) -> ViewT:

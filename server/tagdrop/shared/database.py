@@ -36,9 +36,19 @@ AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
 
 CONNECTION_OPTIONS = {
     "connect_timeout": 2,
-    "tcp_user_timeout": 5000,
-    # JIT compilation takes longer than any of the server's queries.
-    "options": "-c timezone=UTC -c jit=off",
+    # These end a connection whose peer has disappeared.
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 15_000,
+    "options": " ".join(
+        [
+            "-c timezone=UTC",
+            # Releases the locks of a process that was cut off in mid-transaction.
+            "-c idle_in_transaction_session_timeout=2min",
+            # JIT compilation takes longer than any of the server's queries.
+            "-c jit=off",
+        ]
+    ),
 }
 
 

@@ -1,6 +1,5 @@
 """Rate limits, per device and, more generously, per IP address, which many shoppers can share."""
 
-import hashlib
 import time
 from collections.abc import Callable
 from ipaddress import IPv6Address, ip_address, ip_network
@@ -9,7 +8,7 @@ from typing import Any, NamedTuple
 from flask import Flask, Response, current_app, request
 from flask_limiter import ApplicationLimit, Limiter, RequestLimit
 
-from tagdrop.shared.authentication import get_optional_device_id
+from tagdrop.shared.authentication import get_optional_device_id, hash_device_id
 from tagdrop.shared.errors import ApiError, handle_api_error
 from tagdrop.shared.settings import REDIS_SOCKET_OPTIONS
 
@@ -25,6 +24,7 @@ class RateLimit(NamedTuple):
 REQUEST_LIMIT = RateLimit("requests", per_device="600/minute", per_address="12000/minute")
 UPLOAD_LIMIT = RateLimit("uploads", per_device="200/hour", per_address="2000/hour")
 POST_LIMIT = RateLimit("posts", per_device="120/hour", per_address="1200/hour")
+RECEIPT_LIMIT = RateLimit("receipts", per_device="60/hour", per_address="600/hour")
 CONFIRMATION_LIMIT = RateLimit("confirmations", per_device="60/hour", per_address="600/hour")
 VOTE_LIMIT = RateLimit("votes", per_device="20/hour", per_address="100/hour")
 
@@ -50,8 +50,7 @@ def get_address_key() -> str:
 
 def get_device_key() -> str:
     device_id = get_optional_device_id()
-    # Hashing keeps the credential out of Redis and of Flask-Limiter's log messages.
-    return hashlib.sha256(device_id.bytes).hexdigest()[:32] if device_id else ""
+    return hash_device_id(device_id) if device_id else ""
 
 
 def build_breach_response(limit: RequestLimit) -> Response:

@@ -9,7 +9,7 @@ from typing import Any
 import orjson
 from flask import Response
 from marshmallow import Schema, fields
-from sqlalchemy import JSON, Label, ScalarSelect, Subquery, Text, cast, func, select
+from sqlalchemy import JSON, ColumnElement, Label, ScalarSelect, Subquery, Text, cast, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from tagdrop.shared.database import build_literal
@@ -49,3 +49,11 @@ def aggregate_as_json(rows: Subquery, *order_by: Any) -> ScalarSelect[Any]:
     row = rows.table_valued()
     array = func.json_agg(aggregate_order_by(row, *order_by) if order_by else row)
     return select(func.coalesce(array, build_literal("[]"), type_=JSON)).scalar_subquery()
+
+
+def build_json_object(columns: list[Label[Any]]) -> ColumnElement[Any]:
+    """Return the SQL expression of a JSON object of `columns`, keyed by label."""
+    arguments = [
+        item for column in columns for item in (build_literal(column.name), column.element)
+    ]
+    return func.json_build_object(*arguments, type_=JSON)

@@ -11,7 +11,7 @@ from tagdrop.modules.deals.models import Deal, DealStatus, DealVote, OperatorNot
 from tagdrop.modules.deals.service import lock_visible_deal
 from tagdrop.modules.warehouses.models import Warehouse
 from tagdrop.shared.database import execute
-from tagdrop.shared.jobs import enqueue_after_commit
+from tagdrop.shared.jobs import PROCESS_OBSERVATIONS_TASK, enqueue_after_commit
 from tagdrop.shared.mail import is_mail_configured, mail
 
 NOTIFY_OPERATOR_TASK = "deals.notify_operator"
@@ -42,6 +42,7 @@ def cast_vote(deal_id: UUID, device_id: UUID, kind: VoteKind) -> None:
         return
     execute(update(DealVote).where(is_open_vote).values(is_resolved=True))
     execute(update(Deal).where(Deal.id == deal_id).values(status=STATUS_BY_VOTE_KIND[kind]))
+    enqueue_after_commit(PROCESS_OBSERVATIONS_TASK)
     if kind == VoteKind.REPORT and is_mail_configured():
         execute(insert(OperatorNotice).on_conflict_do_nothing(), {"deal_id": deal_id})
         enqueue_after_commit(NOTIFY_OPERATOR_TASK)

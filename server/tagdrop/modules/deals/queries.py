@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Label, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Label, bindparam, case, exists, func, select
 
 from tagdrop.modules.deals.models import Deal, DealStatus
 from tagdrop.modules.deals.schemas import DealSchema
@@ -18,6 +18,14 @@ DEVICE_ID = bindparam("device_id", type_=Deal.posted_by.type)
 def has_status(status: DealStatus, deal: Any = Deal) -> ColumnElement[bool]:
     condition: ColumnElement[bool] = deal.status == build_literal(status)
     return condition
+
+
+def build_shelf_status() -> ColumnElement[str]:
+    """Return the status of a deal that is not hidden. A superseded deal counts as sold out."""
+    return case(
+        (Deal.is_listed, build_literal(DealStatus.ACTIVE)),
+        (~Deal.is_listed, build_literal(DealStatus.SOLD_OUT)),
+    )
 
 
 def select_deal_fields(deal: Any = Deal) -> list[Label[Any]]:

@@ -12,6 +12,7 @@ from tagdrop.modules.deals.models import Deal, DealAnnouncement, DealConfirmatio
 from tagdrop.modules.deals.queries import has_status, select_deal_fields
 from tagdrop.shared.database import Row, execute, fetch_rows
 from tagdrop.shared.errors import ApiError, NotFoundError
+from tagdrop.shared.jobs import PROCESS_OBSERVATIONS_TASK, enqueue_after_commit
 
 DUPLICATE_WINDOW = timedelta(days=7)
 DEAL_LIFETIME = timedelta(days=14)
@@ -146,6 +147,7 @@ def remove_own_deal(deal_id: UUID, device_id: UUID) -> None:
         .where(Deal.id == deal_id)
         .values(status=DealStatus.HIDDEN, is_removed_by_poster=True)
     )
+    enqueue_after_commit(PROCESS_OBSERVATIONS_TASK)
 
 
 def expire_deals() -> None:

@@ -47,6 +47,8 @@ class PriceObservation(Base):
     observed_on: Mapped[date]
     device_id: Mapped[UUID | None] = mapped_column(ForeignKey("devices.id", ondelete="SET NULL"))
     deal_id: Mapped[UUID | None] = mapped_column(ForeignKey("deals.id", ondelete="CASCADE"))
-    receipt_line_id: Mapped[UUID | None]
+    receipt_line_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("receipt_lines.id", ondelete="CASCADE")
+    )
     # Whether the alert task has yet to evaluate this observation.
     is_pending: Mapped[bool] = mapped_column(server_default=true())

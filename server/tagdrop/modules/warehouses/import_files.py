@@ -44,6 +44,8 @@ class SourceRow(NamedTuple):
     position: str
     # Non-empty values by column name.
     values: dict[str, str]
+    # Whether the file is expected to mix countries, including in rows that name none.
+    is_worldwide: bool
 
 
 def read_rows(path: Path) -> list[SourceRow]:
@@ -56,11 +58,11 @@ def read_rows(path: Path) -> list[SourceRow]:
     return read_geojson(text) if text.lstrip().startswith("{") else read_csv(text)
 
 
-def build_row(position: str, values: dict[str, Any]) -> SourceRow:
+def build_row(position: str, values: dict[str, Any], *, is_worldwide: bool) -> SourceRow:
     texts = {
         name: " ".join(str(value).split()) for name, value in values.items() if value is not None
     }
-    return SourceRow(position, {name: text for name, text in texts.items() if text})
+    return SourceRow(position, {name: text for name, text in texts.items() if text}, is_worldwide)
 
 
 def read_geojson(text: str) -> list[SourceRow]:
@@ -82,7 +84,7 @@ def read_feature(position: str, feature: object) -> SourceRow:
         case _:
             raise InvalidFileError(f"{position}: expected a GeoJSON feature with properties")
     values = {column: properties.get(name) for name, column in COLUMNS_BY_PROPERTY.items()}
-    return build_row(position, {**values, **location})
+    return build_row(position, {**values, **location}, is_worldwide=True)
 
 
 def read_csv(text: str) -> list[SourceRow]:
@@ -102,7 +104,7 @@ def read_csv(text: str) -> list[SourceRow]:
                 )
             if any(cell.strip() for cell in cells) and parse_header(cells) != columns:
                 values = {name: cell for name, cell in zip(columns, cells, strict=False) if name}
-                rows.append(build_row(position, values))
+                rows.append(build_row(position, values, is_worldwide=False))
             position = f"line {header_index + reader.line_num + 2}"
     except csv.Error as error:
         raise InvalidFileError(f"{position}: {error}") from None

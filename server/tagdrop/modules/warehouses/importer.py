@@ -47,10 +47,6 @@ class ImportSummary(NamedTuple):
     warnings: list[str]
 
 
-class ForeignWarehouseError(Exception):
-    """The row describes a warehouse outside the United States."""
-
-
 def import_warehouses(path: Path) -> ImportSummary:
     """Store the file's warehouses and the ZIP data. If any row is invalid, write nothing."""
     records, warnings = parse_rows(read_rows(path))
@@ -68,12 +64,13 @@ def import_warehouses(path: Path) -> ImportSummary:
 def parse_rows(rows: list[SourceRow]) -> tuple[list[WarehouseRecord], list[str]]:
     records: dict[int, WarehouseRecord] = {}
     errors, warnings = [], []
-    for position, values in rows:
-        try:
-            record = parse_record(values)
-        except ForeignWarehouseError:
+    for row in rows:
+        position, values, _ = row
+        if is_abroad(row):
             warnings.append(f"{position}: skipped, because it is outside the United States")
             continue
+        try:
+            record = parse_record(values)
         except ValueError as error:
             errors.append(f"{position}: {error}")
             continue
@@ -86,9 +83,21 @@ def parse_rows(rows: list[SourceRow]) -> tuple[list[WarehouseRecord], list[str]]
     return list(records.values()), warnings
 
 
+def is_abroad(row: SourceRow) -> bool:
+    if "country" in row.values:
+        return " ".join(split_words(row.values["country"])) not in US_COUNTRY_NAMES
+    if not row.is_worldwide:
+        return False
+    if "region" in row.values and parse_region(row.values["region"]) is None:
+        return True
+    try:
+        return find_nearest_area(parse_location(row.values), MAX_MILES_TO_ZIP_CODE) is None
+    except ValueError:
+        # parse_record reports the invalid location.
+        return False
+
+
 def parse_record(values: dict[str, str]) -> WarehouseRecord:
-    if " ".join(split_words(values.get("country", "US"))) not in US_COUNTRY_NAMES:
-        raise ForeignWarehouseError
     if any(INVALID_CHARACTERS.search(value) for value in values.values()):
         raise ValueError("a value contains a control character")
     location = parse_location(values)
@@ -183,5 +192,5 @@ def assign_names(records: list[WarehouseRecord]) -> list[WarehouseRecord]:
 
 
 def get_street_name(street: str | None) -> str:
-    """Return the street address without its house number."""
-    return re.sub(r"^[0-9][0-9-]* ", "", street or "")
+    """Return the street address without its house number, building or suite."""
+    return re.sub(r"^[0-9][0-9-]* |,? (Bldg|Ste|Suite|Unit)\b.*", "", street or "")

@@ -42,4 +42,5 @@ def import_warehouses(file: Path) -> None:
     db.session.commit()
     for warning in summary.warnings:
         click.echo(warning, err=True)
-    click.echo(f"Imported {summary.imported_count} warehouses.")
+    noun = "warehouse" if summary.imported_count == 1 else "warehouses"
+    click.echo(f"Imported {summary.imported_count} {noun}.")
