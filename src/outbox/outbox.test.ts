@@ -1,0 +1,345 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildDeal, buildDealBody, buildShoppingItem } from '../../dev/testing/builders';
+import { createTestPlatform, TEST_PHOTO } from '../../dev/testing/createTestPlatform';
+import { openSession } from '../../dev/testing/renderService';
+
+import { getBackoffMs } from './entries';
+
+async function openOutbox(platform = createTestPlatform()) {
+  const { outbox } = await openSession(platform);
+  return { platform, api: platform.api, outbox, getEntries: () => outbox.store.getState().entries };
+}
+
+/** Resolves after the first attempt. */
+async function send(outbox, operation, options?) {
+  await outbox.enqueue(operation, options);
+  await outbox.flush();
+}
+
+function enqueueDeal(outbox, recordId = randomUUID(), options = {}) {
+  const operation = { type: 'createDeal', recordId, body: buildDealBody() };
+  return outbox.enqueue(operation, { photoUris: [TEST_PHOTO.uri], ...options });
+}
+
+async function sendDeal(outbox, recordId?, options?) {
+  await enqueueDeal(outbox, recordId, options);
+  await outbox.flush();
+}
+
+async function waitUntilRequested(api, route) {
+  while (api.getRequests(route).length === 0) await new Promise((resolve) => setTimeout(resolve));
+}
+
+const addItem = (recordId, body = {}) => ({
+  type: 'createShoppingItem',
+  recordId,
+  body: { title: 'Eggs', ...body },
+  deal: null,
+});
+const checkItem = (recordId, checked = true) => ({ type: 'updateShoppingItem', recordId, body: { checked } });
+const listPhotoFiles = (platform) =>
+  [...platform.files.contents.keys()].filter((name) => name.endsWith('.jpg'));
+const countRecords = ({ records }) => ({ deals: records.deals.length, photos: records.photoUrls.length });
+const ONE_OF_EACH = { deals: 1, photos: 1 };
+const NOW = { ignoreBackoff: true };
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('a post is published exactly once', () => {
+  test.each(['POST /media', 'POST /deals'])('when the response to %s is lost', async (route) => {
+    const { api, outbox } = await openOutbox();
+    api.addFault(route, 'lostResponse', 1);
+
+    await sendDeal(outbox);
+    await outbox.flush(NOW);
+
+    expect(api.getRequests(route)).toHaveLength(2);
+    expect(countRecords(api)).toEqual(ONE_OF_EACH);
+  });
+
+  test('when the app is killed between the upload and the post', async () => {
+    const { platform, api, outbox } = await openOutbox();
+    api.addFault('POST /deals', 'network', 1);
+    await sendDeal(outbox);
+
+    await (await openOutbox(platform)).outbox.flush(NOW);
+
+    expect(api.getRequests('POST /media')).toHaveLength(1);
+    expect(countRecords(api)).toEqual(ONE_OF_EACH);
+  });
+
+  test('when two flushes overlap', async () => {
+    const { api, outbox } = await openOutbox();
+
+    await enqueueDeal(outbox);
+    await Promise.all([outbox.flush(NOW), outbox.flush(NOW)]);
+
+    expect(api.getRequests('POST /deals')).toHaveLength(1);
+  });
+
+  test('when the app and the background task flush at the same time', async () => {
+    const { platform, api, outbox, getEntries } = await openOutbox();
+    api.addFault('POST /media', 'network', 1);
+    await sendDeal(outbox);
+    const background = await openOutbox(platform);
+
+    await Promise.all([outbox.flush(NOW), background.outbox.flush(NOW)]);
+
+    expect(countRecords(api)).toEqual(ONE_OF_EACH);
+    expect(getEntries()).toEqual([]);
+  });
+
+  test('when the document directory moves', async () => {
+    const { platform, api, outbox } = await openOutbox();
+    api.addFault('POST /media', 'network', 1);
+    await sendDeal(outbox);
+    platform.files.moveDirectory();
+
+    await (await openOutbox(platform)).outbox.flush(NOW);
+
+    expect(countRecords(api)).toEqual(ONE_OF_EACH);
+  });
+
+  test('when the server has deleted the unused photo', async () => {
+    const { api, outbox } = await openOutbox();
+    api.addFault('POST /deals', 'network', 1);
+    await sendDeal(outbox);
+    api.records.photoUrls = [];
+
+    await outbox.flush(NOW);
+
+    expect(countRecords(api)).toEqual(ONE_OF_EACH);
+  });
+});
+
+describe('retries', () => {
+  test.each(['network', 'timeout', { status: 500 }, { status: 408 }, { status: 429 }, { body: '<html>' }])(
+    'an entry stays pending after the fault %j',
+    async (fault) => {
+      const { api, outbox, getEntries } = await openOutbox();
+      api.addFault('POST /deals', fault);
+
+      await sendDeal(outbox);
+
+      expect(getEntries()).toMatchObject([{ failureCount: 1, rejection: null }]);
+    },
+  );
+
+  test('a failed entry is sent again once its backoff has elapsed', async () => {
+    const { api, outbox, getEntries } = await openOutbox();
+    api.addFault('POST /shopping', { status: 500 }, 1);
+    await send(outbox, addItem(randomUUID()));
+    jest.spyOn(Date, 'now').mockReturnValue(getEntries()[0].retryAt);
+
+    await outbox.flush();
+
+    expect(api.records.shoppingItems).toHaveLength(1);
+  });
+
+  test('the backoff doubles up to 5 minutes', () => {
+    jest.spyOn(Math, 'random').mockReturnValue(1);
+
+    expect([1, 2, 3, 2000].map(getBackoffMs)).toEqual([2_000, 4_000, 8_000, 300_000]);
+  });
+
+  test.each(['POST /media', 'POST /deals'])(
+    'a reconnect does not shorten the Retry-After of %s',
+    async (route) => {
+      const { api, outbox, getEntries } = await openOutbox();
+      api.addFault(route, { status: 429, retryAfterSeconds: 600 }, 1);
+      await sendDeal(outbox);
+
+      await outbox.flush(NOW);
+
+      expect(api.getRequests(route)).toHaveLength(1);
+      expect(getEntries()[0].retryAt).toBeGreaterThan(Date.now() + 500_000);
+    },
+  );
+});
+
+describe('order', () => {
+  test('a change waits for an earlier pending change to its record', async () => {
+    const item = buildShoppingItem();
+    const { api, outbox } = await openOutbox(createTestPlatform({ records: { shoppingItems: [item] } }));
+    api.addFault('PATCH /shopping/:id', { status: 500 }, 1);
+
+    await send(outbox, checkItem(item.id, true));
+    await send(outbox, checkItem(item.id, false));
+    await outbox.flush(NOW);
+
+    expect(api.getRequests('PATCH /shopping/:id').map(({ body }) => body.checked)).toEqual([
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  test.each([500, 422])('an entry that fails with %i does not block another record', async (status) => {
+    const { api, outbox } = await openOutbox();
+    api.addFault('POST /deals', { status });
+    await sendDeal(outbox);
+
+    await send(outbox, addItem(randomUUID()));
+
+    expect(api.records.shoppingItems).toHaveLength(1);
+  });
+
+  test('a change waits for the rejected creation of its record', async () => {
+    const { api, outbox, getEntries } = await openOutbox();
+    const itemId = randomUUID();
+    api.addFault('POST /shopping', { status: 422 }, 1);
+    await send(outbox, addItem(itemId));
+    await send(outbox, checkItem(itemId));
+
+    await outbox.retryEntry(getEntries()[0].id);
+    await outbox.flush();
+
+    expect(api.records.shoppingItems).toMatchObject([{ id: itemId, checked: true }]);
+  });
+
+  test('later entries follow a post that the server merged into an existing deal', async () => {
+    const existingDeal = buildDeal();
+    const { api, outbox } = await openOutbox(createTestPlatform({ records: { deals: [existingDeal] } }));
+    const clientId = randomUUID();
+    api.addFault('POST /deals', 'network', 1);
+    api.addFault('POST /deals', { body: existingDeal }, 1);
+    await sendDeal(outbox, clientId);
+    await send(outbox, addItem(randomUUID(), { dealId: clientId }));
+
+    await outbox.flush(NOW);
+
+    expect(api.records.shoppingItems).toMatchObject([{ dealId: existingDeal.id }]);
+  });
+});
+
+describe('rejections', () => {
+  test('a 4xx response keeps the entry with its field errors', async () => {
+    const { api, outbox, getEntries } = await openOutbox();
+    const errors = { price: ['Clearance prices end in .97 or .00.'] };
+    api.addFault('POST /deals', { status: 422, code: 'validation_failed', errors });
+
+    await sendDeal(outbox);
+
+    expect(getEntries()[0].rejection).toMatchObject({ code: 'validation_failed', fieldErrors: errors });
+  });
+
+  test('a rejected entry is not sent again by a flush', async () => {
+    const { api, outbox } = await openOutbox();
+    api.addFault('POST /deals', { status: 422 }, 1);
+    await sendDeal(outbox);
+
+    await outbox.flush(NOW);
+
+    expect(api.getRequests('POST /deals')).toHaveLength(1);
+  });
+
+  test('an edited entry is sent under a new key', async () => {
+    const { platform, api, outbox, getEntries } = await openOutbox();
+    api.addFault('POST /deals', { status: 422 }, 1);
+    await sendDeal(outbox);
+    const [{ id, operation, photos }] = getEntries();
+    const photoUris = [platform.files.getUri(photos[0].fileName)];
+
+    await sendDeal(outbox, operation.recordId, { replacedEntryId: id, photoUris });
+
+    const keys = api.getRequests('POST /deals').map(({ headers }) => headers['Idempotency-Key']);
+    expect(new Set(keys).size).toBe(2);
+    expect(getEntries()).toEqual([]);
+  });
+
+  test('an entry whose photo file is gone is rejected', async () => {
+    const { platform, api, outbox, getEntries } = await openOutbox();
+    api.addFault('POST /media', 'network', 1);
+    await sendDeal(outbox);
+    await platform.files.clearFiles();
+
+    await outbox.flush(NOW);
+
+    expect(getEntries()[0].rejection.code).toBe('photo_missing');
+  });
+
+  test('a change to a record that no longer exists is dropped', async () => {
+    const { outbox, getEntries } = await openOutbox();
+
+    await send(outbox, checkItem(randomUUID()));
+
+    expect(getEntries()).toEqual([]);
+  });
+
+  test('a 404 that does not name a record does not drop the change', async () => {
+    const { api, outbox, getEntries } = await openOutbox();
+    api.addFault('PATCH /shopping/:id', { status: 404, code: 'not_found' });
+
+    await send(outbox, checkItem(randomUUID()));
+
+    expect(getEntries()).toHaveLength(1);
+  });
+});
+
+describe('discarding', () => {
+  test('discarding a creation discards the changes to its record', async () => {
+    const { api, outbox, getEntries } = await openOutbox();
+    const itemId = randomUUID();
+    api.isOffline = true;
+    await send(outbox, addItem(itemId));
+    await send(outbox, checkItem(itemId));
+
+    await outbox.discardEntry(getEntries()[0].id);
+
+    expect(getEntries()).toEqual([]);
+  });
+
+  test('a post that is discarded during its upload is not published', async () => {
+    const { api, outbox, getEntries } = await openOutbox();
+    api.addFault('POST /media', 'stall');
+    await enqueueDeal(outbox);
+    await waitUntilRequested(api, 'POST /media');
+
+    await outbox.discardEntry(getEntries()[0].id);
+    api.clearFaults();
+    await outbox.flush();
+
+    expect(api.records.deals).toEqual([]);
+  });
+
+  test('deleting a post whose response was lost removes it from the server', async () => {
+    const { api, outbox } = await openOutbox();
+    const dealId = randomUUID();
+    api.addFault('POST /deals', 'lostResponse', 1);
+    await sendDeal(outbox, dealId);
+
+    await send(outbox, { type: 'deleteDeal', recordId: dealId });
+
+    expect(api.records.deals).toMatchObject([{ status: 'hidden' }]);
+  });
+});
+
+describe('photo files', () => {
+  test('the file is deleted once the post is published', async () => {
+    const { platform, outbox } = await openOutbox();
+
+    await sendDeal(outbox);
+
+    expect(listPhotoFiles(platform)).toEqual([]);
+  });
+
+  test('only files that no entry uses are deleted as orphans', async () => {
+    const { platform, api, outbox, getEntries } = await openOutbox();
+    api.isOffline = true;
+    await sendDeal(outbox);
+    await platform.files.copyFile(TEST_PHOTO.uri, 'outbox-orphan.jpg');
+
+    await outbox.deleteOrphanedPhotos();
+
+    expect(listPhotoFiles(platform)).toEqual([getEntries()[0].photos[0].fileName]);
+  });
+
+  test('a photo that cannot be copied fails the write and queues nothing', async () => {
+    const { platform, outbox, getEntries } = await openOutbox();
+    jest.spyOn(platform.files, 'copyFile').mockRejectedValue(new Error('Disk full.'));
+
+    await expect(enqueueDeal(outbox)).rejects.toThrow('Disk full.');
+    expect(getEntries()).toEqual([]);
+  });
+});

@@ -1,0 +1,42 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import type { Alert } from '@/api/generated';
+import { INBOX_RECORD_ID } from '@/outbox/operations';
+
+import { getAlertsQuery } from './cache/queries';
+import { useOutboxEntries } from './outbox';
+import { getInboxAlerts, overlayInbox } from './overlays/alerts';
+import { type PagedResource, usePagedResource } from './resource';
+import { useSession } from './session/SessionProvider';
+
+export { getAlertUrl } from './sync/alertNotifications';
+
+/** Newest first. */
+export function useAlerts(): PagedResource<Alert[]> {
+  const query = useInfiniteQuery(getAlertsQuery(useSession().api));
+  const entries = useOutboxEntries();
+  return usePagedResource(query, query.data && getInboxAlerts(overlayInbox(query.data, entries)));
+}
+
+export function useUnreadAlertCount(): number {
+  const { data } = useInfiniteQuery(getAlertsQuery(useSession().api));
+  const entries = useOutboxEntries();
+  return (data && overlayInbox(data, entries).pages[0]?.unreadCount) ?? 0;
+}
+
+export interface AlertActions {
+  markAlertRead(alertId: string): Promise<void>;
+  /** Leaves alerts that arrive later unread, however late the write is sent. */
+  markAllAlertsRead(): Promise<void>;
+}
+
+export function useAlertActions(): AlertActions {
+  const { api, outbox, queryClient } = useSession();
+  return {
+    markAlertRead: (recordId) => outbox.enqueue({ type: 'markAlertRead', recordId }),
+    async markAllAlertsRead() {
+      const until = queryClient.getQueryData(getAlertsQuery(api).queryKey)?.pages[0]?.items[0]?.createdAt;
+      if (until) await outbox.enqueue({ type: 'markAlertsRead', recordId: INBOX_RECORD_ID, until });
+    },
+  };
+}

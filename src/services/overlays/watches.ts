@@ -1,0 +1,41 @@
+import type { WatchItem } from '@/api/generated';
+import type { OutboxEntry } from '@/outbox/entries';
+
+import { normalizeItemNumber } from './records';
+
+export type WatchTarget = Pick<WatchItem, 'warehouseId' | 'itemNumber' | 'kind'>;
+
+/** The server keeps one watch per warehouse, item and kind. */
+export function findWatch<Watch extends WatchItem>(watches: Watch[], target: WatchTarget): Watch | undefined {
+  const itemNumber = normalizeItemNumber(target.itemNumber);
+  return watches.find(
+    (watch) =>
+      watch.warehouseId === target.warehouseId &&
+      watch.itemNumber === itemNumber &&
+      watch.kind === target.kind,
+  );
+}
+
+export function applyWatchEntry(watches: WatchItem[], { operation, createdAt }: OutboxEntry): WatchItem[] {
+  switch (operation.type) {
+    case 'createWatchItem': {
+      const { body } = operation;
+      if (findWatch(watches, body)) return watches;
+      const watch: WatchItem = {
+        ...body,
+        id: operation.recordId,
+        itemNumber: normalizeItemNumber(body.itemNumber),
+        lastPrice: body.lastPrice ?? null,
+        lastSeenAt: null,
+        dealId: null,
+        status: 'watching',
+        createdAt,
+      };
+      return [watch, ...watches];
+    }
+    case 'deleteWatchItem':
+      return watches.filter((watch) => watch.id !== operation.recordId);
+    default:
+      return watches;
+  }
+}
