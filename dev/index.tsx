@@ -1,7 +1,6 @@
+import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { type ReactElement, Suspense, use } from 'react';
-
-import { App } from '@/App';
 
 import { PhotoChoosers } from './fakes/PhotoChoosers';
 import { SafeAreaOverride } from './fakes/SafeAreaOverride';

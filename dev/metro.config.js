@@ -1,5 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
 
 const previewDirectory = path.dirname(require.resolve('./package.json'));
 const repositoryDirectory = path.dirname(previewDirectory);

@@ -1,3 +1,5 @@
+import type { MapViewProps } from '@/platform/types';
+import { useTheme } from '@/theme';
 import {
   type CSSProperties,
   type PointerEvent,
@@ -9,9 +11,6 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import type { MapViewProps } from '@/platform/types';
-import { useTheme } from '@/theme';
 
 import {
   fitRegion,

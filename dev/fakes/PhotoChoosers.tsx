@@ -1,6 +1,5 @@
-import { type ReactElement, useState } from 'react';
-
 import type { PhotoKind } from '@/platform/types';
+import { type ReactElement, useState } from 'react';
 
 import { PANEL_STYLE } from './overlayStyles';
 import {

@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-
 import type { CameraAdapter, CameraViewProps, Photo } from '@/platform/types';
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 
 import { createFakePermission } from './permissions';
 import { loadPhoto, type SamplePhoto, usePhotoSelection, useSelectedSample } from './photoSelection';

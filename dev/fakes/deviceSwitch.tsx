@@ -1,15 +1,14 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import type { ReactElement } from 'react';
-
 import { DATABASE_NAME } from '@/platform/native/database';
 import type { PlatformAdapters } from '@/platform/types';
+import { DEVICE_ID_KEY } from '@/stores/deviceId';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { ReactElement } from 'react';
 
 import { SAMPLE_DEVICE_ID } from '../samples/devices';
 
 import { PANEL_STYLE } from './overlayStyles';
 import { readSettings } from './settings';
 
-const DEVICE_ID_KEY = 'deviceId';
 const NEXT_DEVICE_KEY = 'tagdrop.nextDevice';
 
 async function clearDeviceStorage({ files }: PlatformAdapters): Promise<void> {

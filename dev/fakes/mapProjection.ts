@@ -1,9 +1,8 @@
+import type { MapRegion, Point } from '@/platform/types';
+import type { Coordinates } from '@/utils/distance';
 import { geoMercator, geoPath } from 'd3-geo';
 import { feature, mesh } from 'topojson-client';
 import atlas from 'us-atlas/counties-10m.json';
-
-import type { MapRegion, Point } from '@/platform/types';
-import type { Coordinates } from '@/utils/distance';
 
 export interface Size {
   width: number;

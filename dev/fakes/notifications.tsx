@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
-import { create } from 'zustand';
-
 import { createListeners } from '@/platform/listeners';
 import type { LocalNotification, NotificationAdapter } from '@/platform/types';
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
 
 import { PANEL_STYLE } from './overlayStyles';
 import { createFakePermission } from './permissions';

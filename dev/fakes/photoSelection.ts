@@ -1,6 +1,5 @@
-import { create } from 'zustand';
-
 import type { Photo, PhotoKind, TextRecognizer } from '@/platform/types';
+import { create } from 'zustand';
 
 import { SAMPLE_PHOTOS } from '../samples/photos';
 

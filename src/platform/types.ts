@@ -92,11 +92,15 @@ export interface UploadRequest {
   url: string;
   fileUri: string;
   headers: RequestHeaders;
+  /** The longest time without progress. */
   timeoutMs: number;
 }
 
 export interface Uploader {
-  /** Posts the multipart field `file`. Resolves for every HTTP status and rejects on a network failure. */
+  /**
+   * Posts the multipart field `file`. Resolves for every HTTP status, with lower-case header names, and
+   * rejects on a network failure.
+   */
   uploadFile(request: UploadRequest): Promise<{ status: number; headers: RequestHeaders; body: string }>;
 }
 
