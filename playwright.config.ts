@@ -23,6 +23,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: path.join('test-results', process.env.E2E_RUN_ID),
   globalSetup: './e2e/support/globalSetup.ts',
+  globalTeardown: './e2e/support/globalTeardown.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -77,7 +77,7 @@ async function runProcesses(serverEnvironment: Environment): Promise<void> {
         ...server,
         name: 'api',
         // A phone reaches the API over the local network.
-        command: `.venv/bin/gunicorn 'tagdrop:create_app()' --bind 0.0.0.0:${API_PORT} --workers 1 --reload --graceful-timeout 1`,
+        command: `.venv/bin/gunicorn 'tagdrop:create_app()' --bind 0.0.0.0:${API_PORT} --workers 1 --reload --graceful-timeout 1 --no-control-socket`,
       },
       {
         ...server,

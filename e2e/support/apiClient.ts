@@ -1,7 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-
 import { SAMPLE_TIME_ZONE } from '../../dev/samples/data/warehouses';
 import { getPhotoPath } from '../../dev/samples/rendering/photoFiles';
 import { createTagScene, type SampleTag } from '../../dev/samples/scenes/tagScene';

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-
 import type { PreviewSettings } from '../../dev/fakes/settings';
 import { SAMPLE_DEVICE_ID } from '../../dev/samples/devices';
 

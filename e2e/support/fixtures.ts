@@ -1,6 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-
 import type { ApiClient } from './apiClient';
 import { AppDriver } from './appDriver';
 import { ServerClient } from './serverClient';

@@ -70,7 +70,7 @@ export class Network {
   }
 
   failRequests(endpoint: Endpoint, status = 500): Promise<Restore> {
-    return this.rejectRequests(endpoint, { status, code: 'internal_server_error' });
+    return this.rejectRequests(endpoint, { status, code: 'internal_error' });
   }
 
   rejectRequests(

@@ -1,4 +1,4 @@
-/** Usage: npx tsx e2e/support/runServer.ts FILE. Keeps a test server running for runs that set E2E_SERVER_FILE. */
+/** Keeps a test server running until SIGINT or SIGTERM, for runs that set E2E_SERVER_FILE. */
 import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 
@@ -6,7 +6,7 @@ import { CleanupStack } from './stack/cleanupStack';
 import { startTestServer } from './stack/testServer';
 
 async function runServer(filePath: string | undefined): Promise<void> {
-  if (!filePath) throw new Error('Usage: npx tsx e2e/support/runServer.ts FILE');
+  if (!filePath) throw new Error('Usage: node --import tsx e2e/support/runServer.ts FILE');
   const cleanup = new CleanupStack();
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   try {

@@ -1,6 +1,5 @@
 import type { QueryResultRow } from 'pg';
 
-
 import {
   SAMPLE_TIME_ZONE,
   SAMPLE_WAREHOUSES,

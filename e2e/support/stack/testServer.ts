@@ -23,6 +23,7 @@ import { loadSampleData, migrateDatabase, runServerCommand } from '../../../dev/
 import { waitUntilReachable } from '../../../dev/scripts/stack/waitUntilReachable';
 
 import type { CleanupStack } from './cleanupStack';
+import { getPreviewUrl, PREVIEW_PORTS } from './previewPorts';
 
 export interface TestServer {
   apiUrl: string;
@@ -57,12 +58,11 @@ async function createEnvironment(
   const environment = {
     DATABASE_URL: replaceDatabaseName(databaseUrl, name),
     REDIS_URL: redisUrl,
-    REDIS_NAMESPACE: name,
+    REDIS_KEY_PREFIX: name,
     MEDIA_DIRECTORY: path.join(directory, 'media'),
     CLAIM_WINDOW_DAYS: '30',
     RATELIMIT_ENABLED: 'false',
-    // Each run serves the preview on another port. The API listens on loopback only.
-    CORS_ORIGINS: '*',
+    CORS_ORIGINS: PREVIEW_PORTS.map(getPreviewUrl).join(','),
     OPERATOR_EMAIL: '',
     MAIL_SERVER: '',
   };
@@ -91,6 +91,7 @@ export async function startTestServer(cleanup: CleanupStack): Promise<TestServer
     '--workers=1',
     '--graceful-timeout=1',
     '--log-level=warning',
+    '--no-control-socket',
   ];
   const celeryArgs = [
     '-A',
