@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
@@ -46,7 +46,14 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+        },
+      ],
     },
   },
   {

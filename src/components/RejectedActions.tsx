@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useOutboxActions } from '@/services/outbox';
+import { spacing } from '@/theme';
+
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { useSaveAction } from './useSaveAction';
+
+interface RejectedActionsProps {
+  entryId: string;
+  /** Opens the entry's form. Without it the entry can be retried instead. */
+  onEdit?: () => void;
+}
+
+/** The buttons of an outbox entry that the server refused. They cannot be nested in another button. */
+export function RejectedActions({ entryId, onEdit }: RejectedActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { discardEntry, retryEntry } = useOutboxActions();
+  const runSave = useSaveAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t(onEdit ? 'edit' : 'retry')}
+        isCompact
+        onPress={onEdit ?? (() => runSave(retryEntry(entryId)))}
+        style={styles.button}
+      />
+      <Button
+        label={t('discard')}
+        variant="danger"
+        isCompact
+        onPress={() => setIsConfirming(true)}
+        style={styles.button}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('sync.discardTitle')}
+          message={t('sync.discardMessage')}
+          confirmLabel={t('sync.discardConfirm')}
+          isDestructive
+          onConfirm={() => runSave(discardEntry(entryId))}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

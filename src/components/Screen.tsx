@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/theme';
+
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.screen}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

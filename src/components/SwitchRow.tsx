@@ -1,0 +1,51 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { createThemedStyles, radii } from '@/theme';
+
+import { ListRow, type ListRowProps } from './ListRow';
+
+const THUMB_OFFSET = 20;
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The whole row is the switch, so it is one large target and one screen reader element. */
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 150 }) }],
+  }));
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={value}
+      onPress={() => {
+        void selectionAsync();
+        onChange(!value);
+      }}
+      trailing={
+        <View style={[styles.track, value && styles.trackOn]}>
+          <Animated.View style={[styles.thumb, thumbStyle]} />
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    width: 50,
+    height: 30,
+    padding: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.controlBorder,
+  },
+  trackOn: { backgroundColor: colors.accent },
+  thumb: { width: 24, height: 24, borderRadius: radii.full, backgroundColor: colors.switchThumb },
+}));

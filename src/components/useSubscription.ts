@@ -1,0 +1,24 @@
+import { useDeviceActions, useDeviceSettings } from '@/services/device';
+
+import { useNotificationPrompt } from './NotificationPrompt';
+import { useSaveAction } from './useSaveAction';
+
+interface Subscription {
+  isSubscribed: boolean;
+  setSubscribed(isSubscribed: boolean): Promise<void>;
+}
+
+/** Subscribing also offers notifications. */
+export function useSubscription(warehouseId: string): Subscription {
+  const { subscribedWarehouseIds } = useDeviceSettings();
+  const deviceActions = useDeviceActions();
+  const runSave = useSaveAction();
+  const offerNotifications = useNotificationPrompt();
+  return {
+    isSubscribed: subscribedWarehouseIds.includes(warehouseId),
+    async setSubscribed(isSubscribed) {
+      const isSaved = await runSave(deviceActions.setSubscribed(warehouseId, isSubscribed));
+      if (isSaved && isSubscribed) offerNotifications();
+    },
+  };
+}
