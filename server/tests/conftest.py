@@ -10,11 +10,13 @@ from redis import Redis
 from sqlalchemy import Engine, event
 
 from tagdrop import create_app
+from tagdrop.modules.alerts.gateway import set_push_gateway
 from tagdrop.modules.warehouses.postal_data import store_postal_data
 from tagdrop.shared.database import db
 from tests.support import database
 from tests.support.client import DeviceClient
 from tests.support.factories import DeviceFactory, WarehouseFactory
+from tests.support.tracking import RecordingGateway
 
 settings.register_profile("default", derandomize=True, deadline=None, database=None)
 settings.load_profile("default")
@@ -55,6 +57,14 @@ def reset_state(app):
         db.session.rollback()
         database.delete_all_rows()
     shutil.rmtree(app.config["MEDIA_DIRECTORY"], ignore_errors=True)
+
+
+@pytest.fixture(autouse=True)
+def gateway(app):
+    """Record what the application hands to the push gateway."""
+    gateway = RecordingGateway()
+    set_push_gateway(app, gateway)
+    return gateway
 
 
 @pytest.fixture

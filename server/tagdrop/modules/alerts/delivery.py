@@ -49,7 +49,8 @@ def deliver_feed_changes() -> int:
     """Deliver one batch, and return its size."""
     rows = execute(DEQUEUE_FEED_CHANGES).all()
     if rows:
-        get_push_gateway().send_feed_changes([FeedChange(*row) for row in dict.fromkeys(rows)])
+        changes = dict.fromkeys(FeedChange(row.warehouse_id, row.deal_id) for row in rows)
+        get_push_gateway().send_feed_changes(list(changes))
     return len(rows)
 
 

@@ -91,13 +91,14 @@ def init_sockets(app: Flask) -> None:
 
     redis_url = app.config["REDIS_URL"]
     channel = f"{app.config['REDIS_KEY_PREFIX']}:sockets"
-    server = SocketIO(
+    # The type stubs lack `transports`, and the callable form of `cors_allowed_origins`.
+    server = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
         # Without HTTP polling, several API processes need no sticky sessions.
         transports=["websocket"],
         client_manager=RedisManager(redis_url, channel, redis_options=LISTENER_REDIS_OPTIONS),
-        cors_allowed_origins=is_allowed_origin,
+        cors_allowed_origins=is_allowed_origin,  # type: ignore[arg-type]
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
         # A socket's events apply in the order in which it sent them.
         async_handlers=False,

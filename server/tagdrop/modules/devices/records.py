@@ -15,7 +15,9 @@ def has_record(model: Any, record_id: UUID, device_id: UUID) -> bool:
 
 
 def count_records(model: Any, device_id: UUID) -> int:
-    return execute(select(func.count()).where(model.device_id == device_id)).scalar_one()
+    statement = select(func.count()).where(model.device_id == device_id)
+    record_count: int = execute(statement).scalar_one()
+    return record_count
 
 
 def update_record(model: Any, record_id: UUID, device_id: UUID, changes: dict[str, Any]) -> None:
