@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import { format } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -24,4 +26,18 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 100 }),
 }));
 
+// An icon is a font glyph, which would become part of its control's text.
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+
 configure({ asyncUtilTimeout: 10_000 });
+
+let consoleMessages: string[] = [];
+
+beforeEach(() => {
+  // Sync, timers and queries update state on their own, so tests wait for results instead of wrapping each in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  consoleMessages = [];
+  console.error = console.warn = (...values) => consoleMessages.push(format(...values));
+});
+
+afterEach(() => expect(consoleMessages).toEqual([]));

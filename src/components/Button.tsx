@@ -46,6 +46,7 @@ export function Button({
   const { foreground, background, border } = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       style={[

@@ -32,7 +32,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       aria-checked={isButton ? undefined : isSelected}
       onPress={() => {
         void selectionAsync();
