@@ -1,7 +1,6 @@
-import { type AxiosAdapter, AxiosError } from 'axios';
-
 import type { Problem } from '@/api/generated';
 import type { RequestHeaders } from '@/platform/types';
+import { type AxiosAdapter, AxiosError } from 'axios';
 
 import { createEmptyRecords, createRoutes, ProblemError, type Records, type Route } from './routes';
 

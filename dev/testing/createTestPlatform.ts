@@ -1,6 +1,3 @@
-import axios from 'axios';
-import { AppState, type AppStateStatus } from 'react-native';
-
 import type { Alert } from '@/api/generated';
 import { createListeners } from '@/platform/listeners';
 import type {
@@ -13,6 +10,8 @@ import type {
 import type { PermissionName } from '@/services/permissions';
 import { DEVICE_ID_KEY } from '@/stores/deviceId';
 import type { Coordinates } from '@/utils/distance';
+import axios from 'axios';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createInMemoryApi } from '../inMemoryApi/createInMemoryApi';
 import { createEmptyRecords, type Records } from '../inMemoryApi/routes';

@@ -1,6 +1,5 @@
-import initSqlJs from 'sql.js';
-
 import type { FileStorage, SecureStorage, SqlDatabase } from '@/platform/types';
+import initSqlJs from 'sql.js';
 
 /** Real SQLite in memory. */
 export async function createMemoryDatabase(): Promise<SqlDatabase> {

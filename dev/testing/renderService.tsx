@@ -1,10 +1,9 @@
-import { act, renderHook } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
-
-import { createSession } from '@/services/session/createSession';
 import { SessionProvider } from '@/services/session/SessionProvider';
+import { createSession } from '@/services/session/createSession';
 import type { Session } from '@/services/session/types';
 import { useSync } from '@/services/session/useSync';
+import { act, renderHook } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 
 import type { TestPlatform } from './createTestPlatform';
 

@@ -1,7 +1,6 @@
+import type { CameraHandle, CameraViewProps, MapHandle, MapViewProps } from '@/platform/types';
 import { type ComponentType, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
-
-import type { CameraHandle, CameraViewProps, MapHandle, MapViewProps } from '@/platform/types';
 
 /** Reports `onReady` when it mounts. Its props are on the host element, for `fireEvent` and assertions. */
 export function createTestCameraView(handle: CameraHandle): ComponentType<CameraViewProps> {

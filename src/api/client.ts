@@ -1,4 +1,4 @@
-import { isCancel } from 'axios';
+import { CanceledError, isCancel } from 'axios';
 
 import type { PlatformAdapters, RequestHeaders } from '@/platform/types';
 
@@ -18,6 +18,8 @@ export interface Api {
   /** Authenticates a request that `client` does not make, such as an image load. */
   headers: RequestHeaders;
   uploadPhoto(fileUri: string, idempotencyKey: string): Promise<UploadedPhoto>;
+  /** Cancels every later request of `client`. */
+  close(): void;
 }
 
 function parseJson(text: string): unknown {
@@ -75,5 +77,11 @@ export function createApi(
     return zUploadedPhoto.parse(body);
   }
 
-  return { client, headers, uploadPhoto };
+  function close(): void {
+    client.instance.interceptors.request.use(() =>
+      Promise.reject(new CanceledError('The API client is closed.')),
+    );
+  }
+
+  return { client, headers, uploadPhoto, close };
 }

@@ -102,6 +102,16 @@ describe('Delete my data', () => {
     expect(requests.at(-1).route).toBe('DELETE /me');
   });
 
+  test('can be repeated after a local storage error', async () => {
+    const { platform, result } = await renderDeviceWithData();
+    jest.spyOn(platform.files, 'clearFiles').mockRejectedValueOnce(new Error('Disk error.'));
+    await act(() => expect(result.current.deleteMyData()).rejects.toThrow('Disk error.'));
+
+    await act(() => result.current.deleteMyData());
+
+    expect(platform.files.contents.size).toBe(0);
+  });
+
   test('keeps everything and resumes sync when the server does not confirm', async () => {
     const { platform, result } = await renderDeviceWithData();
     platform.api.addFault('DELETE /me', { status: 500 });

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { deleteDevice, type DeviceUpdate } from '@/api/generated';
@@ -9,8 +10,8 @@ import { replaceDeviceId } from '@/stores/deviceId';
 import { getDeviceQuery } from './cache/queries';
 import { useOutboxEntries } from './outbox';
 import { type DeviceSettings, overlayDeviceSettings } from './overlays/device';
-import { createSession } from './session/createSession';
 import { useSession, useSessionState } from './session/SessionProvider';
+import { createSession } from './session/createSession';
 import type { Session } from './session/types';
 
 /** Null until onboarding is complete. */
@@ -75,11 +76,14 @@ async function deleteLocalData(session: Session): Promise<void> {
 /**
  * Returns the action behind "Delete my data", after which the app remounts at onboarding. It needs a
  * connection: when the server does not confirm, it rejects with an ApiError and nothing is deleted locally.
+ * After a local storage error, calling it again repeats only the local part.
  */
 export function useDeleteMyData(): () => Promise<void> {
   const [session, replaceSession] = useSessionState();
+  const isDeletedOnServer = useRef(false);
   return async () => {
-    await deleteServerData(session);
+    if (!isDeletedOnServer.current) await deleteServerData(session);
+    isDeletedOnServer.current = true;
     await deleteLocalData(session);
     replaceSession(await createSession(session.platform));
   };

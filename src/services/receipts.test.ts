@@ -151,6 +151,14 @@ describe('photos', () => {
     expect(source).toEqual({ uri: 'http://api.test/media/1', headers: { 'X-Device-Id': TEST_DEVICE_ID } });
   });
 
+  test('the photos of a receipt past its window are not kept', async () => {
+    const pastReceipt = buildReceipt({ imageUrl: '/media/1', claimableUntil: getDateDaysAgo(3) });
+
+    const { platform } = await renderReceipts([pastReceipt, buildReceipt({ imageUrl: '/media/2' })]);
+
+    await waitFor(() => expect([...platform.files.contents.values()]).toEqual(['http://api.test/media/2']));
+  });
+
   test('deleting a receipt deletes its local photos', async () => {
     const receipt = buildReceipt({ imageUrl: '/media/1' });
     const { platform, result } = await renderReceipts([receipt]);

@@ -1,5 +1,6 @@
 import type { Receipt } from '@/api/generated';
 import type { OutboxPhoto } from '@/outbox/entries';
+import { addDays, getCalendarDate } from '@/utils/dates';
 
 import type { SessionCore } from '../session/types';
 
@@ -31,9 +32,10 @@ export async function keepUploadedPhotos(context: MediaContext, photos: OutboxPh
   await reloadMediaFileNames(context);
 }
 
-/** The photos of a receipt that can still lead to a claim, and the evidence for its dropped lines. */
+/** The photos of a receipt whose claim window is open, and the evidence for its lines. */
 function getClaimPhotoUrls(receipt: Receipt): string[] {
-  if (!receipt.lines.some((line) => line.status !== 'expired')) return [];
+  // The extra day covers a warehouse in an earlier time zone than the device's.
+  if (addDays(receipt.claimableUntil, 1) < getCalendarDate(Date.now())) return [];
   const evidenceUrls = receipt.lines.map((line) => line.evidence?.photoUrl);
   return [receipt.imageUrl, ...receipt.additionalImageUrls, ...evidenceUrls].flatMap((url) => url ?? []);
 }

@@ -30,7 +30,7 @@ export function getUnsentDeals(entries: OutboxEntry[], files: FileStorage): Sync
         photoUrl: files.getUri(photo.fileName),
         thumbnailUrl: files.getUri(photo.fileName),
         blurHash: '',
-        postedAt: createdAt,
+        postedAt: body.capturedAt ?? createdAt,
         lastConfirmedAt: body.capturedAt ?? createdAt,
         status: 'active',
         isOwnedByDevice: true,

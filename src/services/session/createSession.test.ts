@@ -1,6 +1,7 @@
 import { WAREHOUSE_ID } from '../../../dev/testing/builders';
 import { createTestPlatform, TEST_DEVICE_ID } from '../../../dev/testing/createTestPlatform';
 import { openSession } from '../../../dev/testing/renderService';
+import { getDeviceQuery } from '../cache/queries';
 
 import { createSession } from './createSession';
 
@@ -42,6 +43,15 @@ test('requests time out after 15 seconds', async () => {
   const { api } = await openSession(createTestPlatform());
 
   expect(api.client.instance.defaults.timeout).toBe(15_000);
+});
+
+test('a closed session makes no request', async () => {
+  const platform = createTestPlatform({ isFirstLaunch: true });
+  const { api, queryClient, close } = await openSession(platform);
+  await close();
+
+  await expect(queryClient.query(getDeviceQuery(api))).rejects.toThrow('closed');
+  expect(platform.api.getRequests()).toEqual([]);
 });
 
 test('a database from a newer app version is refused', async () => {

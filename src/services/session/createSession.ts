@@ -95,6 +95,8 @@ export async function createSession(platform: PlatformAdapters): Promise<Session
     sync,
     async close() {
       await Promise.all([sync.stop(), outbox.pause()]);
+      // A screen that is still mounted would refetch, and a request recreates a deleted device.
+      api.close();
       await cachePersistence.stop();
       queryClient.clear();
     },

@@ -40,6 +40,6 @@ export interface Sync {
 /** All state that belongs to one device id. */
 export interface Session extends SessionCore {
   sync: Sync;
-  /** Stops sync, the outbox and cache persistence, and empties the query cache in memory. */
+  /** Stops sync, the outbox, requests and cache persistence, and empties the query cache in memory. */
   close(): Promise<void>;
 }

@@ -118,7 +118,7 @@ function receiveFeedChanges({ session, startTask }: SyncRun): Unsubscribe[] {
 }
 
 /** Sends queued writes and refetches after each event that suggests the server is reachable again. */
-function recoverFromOutages({ session, startTask }: SyncRun): Unsubscribe[] {
+function recoverFromOutages({ session, signal, startTask }: SyncRun): Unsubscribe[] {
   const { api, cachePersistence, outbox, platform, queryClient, stores } = session;
 
   // The list of all warehouses is large and changes slowly.
@@ -141,8 +141,11 @@ function recoverFromOutages({ session, startTask }: SyncRun): Unsubscribe[] {
   // The system can miss a reconnect, and says nothing when the server comes back.
   const retryTimer = setInterval(() => {
     if (!stores.connection.getState().isOffline) return void outbox.flush();
-    // A response clears `isOffline`; a failure leaves it set until the next probe.
-    getHealth({ client: api.client, timeout: RETRY_INTERVAL_MS }).catch(() => undefined);
+    // A failed probe leaves `isOffline` set, so the next interval probes again.
+    getHealth({ client: api.client, signal, timeout: RETRY_INTERVAL_MS }).then(
+      () => catchUp(),
+      () => undefined,
+    );
   }, RETRY_INTERVAL_MS);
 
   const appStateSubscription = AppState.addEventListener('change', (state) => {
