@@ -17,7 +17,6 @@ HTTP_ERROR_CODES = {
     404: "not_found",
     405: "method_not_allowed",
     413: "payload_too_large",
-    429: "rate_limited",
     500: "internal_error",
 }
 

@@ -6,7 +6,7 @@ from ipaddress import IPv6Address, ip_address, ip_network
 from typing import Any, NamedTuple
 
 from flask import Flask, Response, current_app, request
-from flask_limiter import ApplicationLimit, Limiter, RequestLimit
+from flask_limiter import ApplicationLimit, Limiter, RateLimitExceeded
 
 from tagdrop.shared.authentication import get_optional_device_id, hash_device_id
 from tagdrop.shared.errors import ApiError, handle_api_error
@@ -53,12 +53,6 @@ def get_device_key() -> str:
     return hash_device_id(device_id) if device_id else ""
 
 
-def build_breach_response(limit: RequestLimit) -> Response:
-    response = handle_api_error(ApiError(429, "rate_limited", f"The limit is {limit.limit}."))
-    response.headers["Retry-After"] = str(max(1, limit.reset_at - int(time.time())))
-    return response
-
-
 limiter = Limiter(
     get_address_key,
     application_limits=[
@@ -69,7 +63,6 @@ limiter = Limiter(
         ),
         ApplicationLimit(REQUEST_LIMIT.per_address, key_function=get_address_key),
     ],
-    on_breach=build_breach_response,
     storage_options=REDIS_SOCKET_OPTIONS,
     # While Redis is down, each process enforces the limits from its own counters.
     in_memory_fallback_enabled=True,
@@ -77,14 +70,23 @@ limiter = Limiter(
 )
 
 
+def handle_breach(error: RateLimitExceeded) -> Response:
+    response = handle_api_error(ApiError(429, "rate_limited", f"The limit is {error.description}."))
+    if limit := limiter.current_limit:
+        response.headers["Retry-After"] = str(max(1, limit.reset_at - int(time.time())))
+    return response
+
+
 def init_rate_limits(app: Flask) -> None:
     app.config["RATELIMIT_STORAGE_URI"] = app.config["REDIS_URL"]
     app.config["RATELIMIT_KEY_PREFIX"] = app.config["REDIS_KEY_PREFIX"]
     limiter.init_app(app)
+    app.register_error_handler(RateLimitExceeded, handle_breach)
 
 
 def limit_rate(limit: RateLimit) -> Callable[[View], View]:
     """Apply `limit` to a view. Views with the same `limit` share its counters."""
     limit_device = limiter.shared_limit(limit.per_device, limit.scope, key_func=get_device_key)
     limit_address = limiter.shared_limit(limit.per_address, limit.scope)
-    return lambda view: limit_device(limit_address(view))
+    # The inner limit is checked first, so a refused device does not use up its address's limit.
+    return lambda view: limit_address(limit_device(view))

@@ -17,9 +17,12 @@ class TimeLimitedFlask(Flask):
     def dispatch_request(self) -> ResponseReturnValue:
         # Receiving a photo over a weak signal does not count against the limit.
         request.get_data()
-        try:
-            with gevent.Timeout(REQUEST_TIMEOUT_SECONDS):
+        with gevent.Timeout(REQUEST_TIMEOUT_SECONDS) as timeout:
+            try:
                 return super().dispatch_request()
-        except gevent.Timeout:
-            self.logger.error("%s timed out", request.endpoint)
-            raise ApiError(503, "request_timeout", "The request timed out. Retry it.") from None
+            # An interrupted driver can replace the timeout with an error of its own.
+            except (gevent.Timeout, Exception):
+                if timeout.pending:
+                    raise
+        self.logger.error("%s timed out", request.endpoint)
+        raise ApiError(503, "request_timeout", "The request timed out. Retry it.")

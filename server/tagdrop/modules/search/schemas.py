@@ -3,7 +3,7 @@ from marshmallow import fields, validate
 from tagdrop.modules.deals.schemas import DealSchema
 from tagdrop.modules.warehouses.schemas import CoordinatesQuerySchema, WarehouseSchema
 from tagdrop.shared.fields import Text
-from tagdrop.shared.limits import MAX_QUERY_LENGTH, MAX_SEARCH_RADIUS_MILES
+from tagdrop.shared.limits import MAX_QUERY_LENGTH, MAX_SEARCH_RADIUS_MILES, MIN_RADIUS_MILES
 from tagdrop.shared.schemas import PageSchema, ResponseSchema
 
 
@@ -12,7 +12,7 @@ class SearchQuerySchema(CoordinatesQuerySchema):
     radius = fields.Float(
         load_default=MAX_SEARCH_RADIUS_MILES,
         validate=validate.Range(
-            0, MAX_SEARCH_RADIUS_MILES, min_inclusive=False, error="Choose up to {max} miles."
+            MIN_RADIUS_MILES, MAX_SEARCH_RADIUS_MILES, error="Choose up to {max} miles."
         ),
     )
 

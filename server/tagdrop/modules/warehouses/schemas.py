@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from tagdrop.shared.fields import Text
-from tagdrop.shared.limits import MAX_QUERY_LENGTH
+from tagdrop.shared.limits import MAX_QUERY_LENGTH, MIN_RADIUS_MILES
 from tagdrop.shared.schemas import PageSchema, RequestSchema, ResponseSchema
 
 
@@ -25,9 +25,14 @@ class WarehousePageSchema(PageSchema):
     items = fields.List(fields.Nested(WarehouseSchema))
 
 
+def round_degrees(degrees: float) -> float:
+    # PostgreSQL raises an underflow error on a value such as 5e-324.
+    return round(degrees, 7)
+
+
 class CoordinatesQuerySchema(RequestSchema):
-    lat = fields.Float(validate=validate.Range(-90, 90))
-    lng = fields.Float(validate=validate.Range(-180, 180))
+    lat = fields.Float(validate=validate.Range(-90, 90), post_load=round_degrees)
+    lng = fields.Float(validate=validate.Range(-180, 180), post_load=round_degrees)
 
     @validates_schema
     def validate_coordinates(self, query: dict[str, Any], **kwargs: Any) -> None:
@@ -37,7 +42,7 @@ class CoordinatesQuerySchema(RequestSchema):
 
 class WarehouseQuerySchema(CoordinatesQuerySchema):
     radius = fields.Float(
-        validate=validate.Range(min=0, min_inclusive=False),
+        validate=validate.Range(min=MIN_RADIUS_MILES),
         metadata={"description": "Miles. Without it, the 20 nearest warehouses are returned."},
     )
     q = Text(
