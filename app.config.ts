@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.tagdrop';
 
-// Expo loads this file without a TypeScript resolver, so it cannot import these from src/theme/.
+// Copied from src/theme/: Expo does not compile the TypeScript modules that this file imports.
 const COLORS = { brand: '#F5B731', lightBackground: '#F5F7F2', darkBackground: '#0D1117' };
 
 const CAMERA_PURPOSE = 'Tagdrop uses the camera to read price tags and receipts.';
@@ -43,10 +43,11 @@ function assertReleaseApiUrl(apiUrl = ''): void {
 }
 
 export default function createConfig(): ExpoConfig {
+  const { env } = process;
   // Expo sets NODE_ENV when it bundles for release, also from Xcode and Gradle.
-  const isRelease = process.env.NODE_ENV === 'production';
-  const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
-  if (isRelease) assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  const isRelease = env.NODE_ENV === 'production';
+  const googleMapsKey = env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
+  if (isRelease) assertReleaseApiUrl(env.EXPO_PUBLIC_API_URL);
 
   return {
     name: 'Tagdrop',

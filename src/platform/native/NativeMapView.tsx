@@ -4,9 +4,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapMarker, MapRegion, MapViewProps } from '../types';
-
 import { useTheme } from '@/theme';
+
+import type { MapMarker, MapRegion, MapViewProps } from '../types';
 
 const MOVE_DURATION_MS = 350;
 /** Apple Maps centers a marker on its coordinate; this makes Google Maps do the same. */

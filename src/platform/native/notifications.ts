@@ -1,11 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { i18next } from '@/i18n';
+
 import type { NotificationAdapter, PermissionStatus } from '../types';
 
 import { toPermissionStatus } from './permissions';
-
-import { i18next } from '@/i18n';
 
 const CHANNEL_ID = 'alerts';
 
