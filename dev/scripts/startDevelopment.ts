@@ -7,7 +7,13 @@ import { createSampleManifest } from '../samples/manifest';
 import { renderCameraPhotos } from '../samples/rendering/photoFiles';
 
 import { runSql } from './stack/database';
-import { loadServiceUrls, PROJECT_DIRECTORY, SERVER_DIRECTORY, type Environment } from './stack/environment';
+import {
+  loadServiceUrls,
+  PREVIEW_DIRECTORY,
+  PROJECT_DIRECTORY,
+  SERVER_DIRECTORY,
+  type Environment,
+} from './stack/environment';
 import {
   checkPort,
   checkRedis,
@@ -71,28 +77,35 @@ Tagdrop is running. Press Ctrl-C to stop it.
 async function runProcesses(serverEnvironment: Environment): Promise<void> {
   const server = { cwd: SERVER_DIRECTORY, env: serverEnvironment };
   const expo = { cwd: PROJECT_DIRECTORY, env: getExpoEnvironment() };
+  // `exec` replaces the shell, so that a process that outlasts killTimeout is still found and killed.
   const { result } = concurrently(
     [
       {
         ...server,
         name: 'api',
         // A phone reaches the API over the local network.
-        command: `.venv/bin/gunicorn 'tagdrop:create_app()' --bind 0.0.0.0:${API_PORT} --workers 1 --reload --graceful-timeout 1 --no-control-socket`,
+        command: `exec .venv/bin/gunicorn 'tagdrop:create_app()' --bind 0.0.0.0:${API_PORT} --workers 1 --reload --graceful-timeout 1 --no-control-socket`,
       },
       {
         ...server,
         name: 'worker',
-        command:
-          '.venv/bin/celery --quiet -A tagdrop.worker worker --pool solo --beat --schedule ../.data/celerybeat-schedule',
+        command: 'exec .venv/bin/celery --quiet -A tagdrop.worker worker --pool solo',
       },
-      { ...expo, name: 'preview', command: `expo start --port ${PREVIEW_PORT} dev` },
+      {
+        ...server,
+        name: 'scheduler',
+        command:
+          'exec .venv/bin/celery --quiet -A tagdrop.worker beat --schedule ../.data/celerybeat-schedule',
+      },
+      { ...expo, name: 'preview', cwd: PREVIEW_DIRECTORY, command: `exec expo start --port ${PREVIEW_PORT}` },
       // `raw` gives Metro the terminal, for its QR code and keyboard shortcuts.
-      { ...expo, name: 'metro', command: `expo start --dev-client --port ${METRO_PORT}`, raw: true },
+      { ...expo, name: 'metro', command: `exec expo start --dev-client --port ${METRO_PORT}`, raw: true },
     ],
     {
       prefix: 'name',
       prefixColors: ['auto'],
       killOthersOn: ['success', 'failure'],
+      killTimeout: 3000,
       successCondition: 'first',
     },
   );
@@ -108,7 +121,7 @@ async function runProcesses(serverEnvironment: Environment): Promise<void> {
 
 async function startDevelopment(): Promise<void> {
   const serverEnvironment = await prepareServer();
-  await renderCameraPhotos(path.join(PROJECT_DIRECTORY, 'dev', 'public'));
+  await renderCameraPhotos(path.join(PREVIEW_DIRECTORY, 'public'));
   await runProcesses(serverEnvironment);
 }
 

@@ -2,6 +2,6 @@ import { startTestStack } from './stack/testStack';
 
 export default async function setUpRun(): Promise<void> {
   // Playwright runs the teardown after SIGINT only.
-  process.on('SIGTERM', () => process.kill(process.pid, 'SIGINT'));
+  for (const signal of ['SIGTERM', 'SIGHUP']) process.on(signal, () => process.kill(process.pid, 'SIGINT'));
   await startTestStack();
 }

@@ -1,4 +1,4 @@
-/** Keeps a test server running until SIGINT or SIGTERM, for runs that set E2E_SERVER_FILE. */
+/** Keeps a test server running until it is stopped, for runs that set E2E_SERVER_FILE. */
 import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 
@@ -8,7 +8,7 @@ import { startTestServer } from './stack/testServer';
 async function runServer(filePath: string | undefined): Promise<void> {
   if (!filePath) throw new Error('Usage: node --import tsx e2e/support/runServer.ts FILE');
   const cleanup = new CleanupStack();
-  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  const stopSignal = Promise.race(['SIGINT', 'SIGTERM', 'SIGHUP'].map((signal) => once(process, signal)));
   try {
     const server = await startTestServer(cleanup);
     // The file holds DATABASE_URL, which can include a password.

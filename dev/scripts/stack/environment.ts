@@ -3,6 +3,7 @@ import { userInfo } from 'node:os';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
+export const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 
 /** Variables that override the current process's in a child process. */

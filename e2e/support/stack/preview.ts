@@ -8,7 +8,7 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import { renderCameraPhotos } from '../../../dev/samples/rendering/photoFiles';
-import { PROJECT_DIRECTORY } from '../../../dev/scripts/stack/environment';
+import { PREVIEW_DIRECTORY } from '../../../dev/scripts/stack/environment';
 import { runProgram } from '../../../dev/scripts/stack/programs';
 
 import type { CleanupStack } from './cleanupStack';
@@ -16,10 +16,10 @@ import { getPreviewUrl, PREVIEW_PORTS } from './previewPorts';
 
 async function exportPreview(outputDirectory: string): Promise<void> {
   // Without minification the export is faster and stack traces are readable.
-  const args = ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory, 'dev'];
+  const args = ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
   const environment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   try {
-    await runProgram('npx', args, { directory: PROJECT_DIRECTORY, environment });
+    await runProgram('npx', args, { directory: PREVIEW_DIRECTORY, environment });
   } catch (error) {
     // The next run would reuse the incomplete export.
     await rm(outputDirectory, { recursive: true, force: true });

@@ -40,10 +40,13 @@ function startServerProcess(
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
+    // A process group of its own, so that one signal also ends its subprocesses.
+    detached: true,
   });
   const exit = once(child, 'exit');
   cleanup.add(async () => {
-    child.kill();
+    if (child.pid && child.exitCode === null && child.signalCode === null)
+      process.kill(-child.pid, 'SIGKILL');
     await exit;
   });
   return child;
@@ -89,7 +92,6 @@ export async function startTestServer(cleanup: CleanupStack): Promise<TestServer
     'tagdrop:create_app()',
     `--bind=${address}`,
     '--workers=1',
-    '--graceful-timeout=1',
     '--log-level=warning',
     '--no-control-socket',
   ];
