@@ -19,12 +19,12 @@ STARTUP_TIMEOUT = 60
 
 
 @contextmanager
-def run_api_server(environment, worker_count=1, log_file=None):
+def run_api_server(environment, worker_count=1, log_file=None, factory="tagdrop:create_app()"):
     """Yield the server's URL."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         options = ["--bind", f"fd://{listener.fileno()}", "--workers", str(worker_count)]
         process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options, "tagdrop:create_app()"],
+            [sys.executable, "-m", "gunicorn", *options, factory],
             cwd=SERVER_DIRECTORY,
             env={**os.environ, **environment},
             pass_fds=[listener.fileno()],
