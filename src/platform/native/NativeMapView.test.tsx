@@ -15,7 +15,7 @@ jest.mock('react-native-maps', () => {
   return {
     __esModule: true,
     Marker: (props) => createElement('View', { testID: 'marker', ...props }),
-    default: class extends Component {
+    default: class MapView extends Component {
       animateToRegion = mockAnimateToRegion;
       render() {
         return createElement('View', { testID: 'map', ...this.props });

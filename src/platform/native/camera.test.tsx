@@ -11,7 +11,7 @@ jest.mock('expo-camera', () => {
   const { Component, createElement } = jest.requireActual('react');
   return {
     Camera: { getCameraPermissionsAsync: jest.fn() },
-    CameraView: class extends Component {
+    CameraView: class CameraView extends Component {
       takePictureAsync = mockTakePicture;
       render() {
         return createElement('View', { testID: 'camera', ...this.props });
