@@ -15,7 +15,7 @@ interface RejectedActionsProps {
   onEdit?: () => void;
 }
 
-/** The buttons of an outbox entry that the server refused. They cannot be nested in another button. */
+/** The buttons of an outbox entry that failed to send. They cannot be nested in another button. */
 export function RejectedActions({ entryId, onEdit }: RejectedActionsProps): ReactElement {
   const { t } = useTranslation();
   const { discardEntry, retryEntry } = useOutboxActions();
