@@ -7,7 +7,7 @@ import { createSession } from '@/services/session/createSession';
 import { buildDealBody } from '../../dev/testing/builders';
 import { createTestPlatform, TEST_PHOTO } from '../../dev/testing/createTestPlatform';
 
-const NOW = { ignoreBackoff: true };
+const WITHOUT_BACKOFF = { ignoreBackoff: true };
 
 const fault = fc.constantFrom('network', 'timeout', 'lostResponse', { status: 500 }, { status: 408 });
 const route = fc.constantFrom('POST /media', 'POST /deals', 'POST /shopping', 'PATCH /shopping/:id');
@@ -46,7 +46,7 @@ async function startProcess(platform) {
     await new Promise((resolve) => {
       reportKilled = resolve;
       remainingCallCount = callCount;
-      session.outbox.flush(NOW).then(resolve);
+      session.outbox.flush(WITHOUT_BACKOFF).then(resolve);
     });
     remainingCallCount = 0;
     await new Promise((resolve) => setTimeout(resolve));
@@ -82,10 +82,10 @@ test('any sequence of faults ends with each write applied once and in order', as
       } else if (type === 'addFault') {
         api.addFault(step.route, step.fault, step.count);
       } else if (type === 'flushTwice') {
-        await Promise.all([app.outbox.flush(NOW), app.outbox.flush(NOW)]);
+        await Promise.all([app.outbox.flush(WITHOUT_BACKOFF), app.outbox.flush(WITHOUT_BACKOFF)]);
       } else if (type === 'flushInBackground') {
         const background = await createSession(platform);
-        await Promise.all([background.outbox.flush(NOW), app.outbox.flush(NOW)]);
+        await Promise.all([background.outbox.flush(WITHOUT_BACKOFF), app.outbox.flush(WITHOUT_BACKOFF)]);
         await background.close();
       } else {
         await app.killDuringFlush(step.callCount);
@@ -95,7 +95,7 @@ test('any sequence of faults ends with each write applied once and in order', as
     }
     await app.outbox.flush();
     api.clearFaults();
-    await app.outbox.flush(NOW);
+    await app.outbox.flush(WITHOUT_BACKOFF);
     await app.outbox.deleteOrphanedPhotos();
     await app.session.close();
 

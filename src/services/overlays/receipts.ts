@@ -30,10 +30,9 @@ export function createLine(body: ReceiptBody['lines'][number], claimableUntil: C
 export function applyLineChanges(previousLine: ReceiptLine, changes: ReceiptLineUpdate): ReceiptLine {
   const line = { ...previousLine, ...changes };
   const itemNumber = normalizeItemNumber(line.itemNumber);
-  const isSameItem = itemNumber === previousLine.itemNumber;
+  const isComparable = itemNumber === previousLine.itemNumber && !line.isSoldByWeight;
   const paidPrice = toCents(line.paidPrice);
-  const hasLowerPrice =
-    isSameItem && !line.isSoldByWeight && toCents(line.lowestSeenPrice) < toCents(previousLine.paidPrice);
+  const hasLowerPrice = isComparable && toCents(line.lowestSeenPrice) < toCents(previousLine.paidPrice);
   const lowestPrice = hasLowerPrice ? Math.min(toCents(line.lowestSeenPrice), paidPrice) : paidPrice;
   const claimedPrice = line.claimedPrice === null ? null : toCents(line.claimedPrice);
   const refund = (Math.min(claimedPrice ?? paidPrice, paidPrice) - lowestPrice) * line.quantity;
@@ -42,7 +41,7 @@ export function applyLineChanges(previousLine: ReceiptLine, changes: ReceiptLine
     ...line,
     itemNumber,
     lowestSeenPrice: toAmount(lowestPrice),
-    lastSeenAt: isSameItem ? line.lastSeenAt : null,
+    lastSeenAt: isComparable ? line.lastSeenAt : null,
     evidence: lowestPrice < paidPrice ? line.evidence : null,
     status: refund > 0 ? 'dropped' : claimedPrice === null ? 'tracking' : 'claimed',
     refundAmount: refund > 0 ? toAmount(refund) : null,
