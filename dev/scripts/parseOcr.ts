@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { extname } from 'node:path';
 
-import { z } from 'zod';
-
 import type { RecognizedPage } from '@/platform/types';
 import { parseReceipt, parseTag, type ReceiptDraft, type TagDraft } from '@/recognition';
+import { z } from 'zod';
 
 const USAGE = 'Usage: npm run parse:ocr -- tag|receipt FILE...';
 

@@ -18,8 +18,11 @@ export function findBest<Value>(values: Value[], getScore: (value: Value) => num
 }
 
 /** Groups in the order of each key's first occurrence. */
-export function groupValues<Value, Key>(values: Value[], getKey: (value: Value) => Key): Map<Key, Value[]> {
-  const groups = new Map<Key, Value[]>();
+export function groupValues<Value, Key>(
+  values: Value[],
+  getKey: (value: Value) => Key,
+): Map<Key, [Value, ...Value[]]> {
+  const groups = new Map<Key, [Value, ...Value[]]>();
   for (const value of values) {
     const key = getKey(value);
     const group = groups.get(key);

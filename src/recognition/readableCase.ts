@@ -1,7 +1,5 @@
 const LOWER_CASE_WORDS = new Set(
-  'a an and by for in of on or per the to w with x ct ea fl ft g gal kg lb lbs mg ml oz pc pk qt sq'.split(
-    ' ',
-  ),
+  'an and by for in of on or per the to w with x ct ea fl ft g gal kg lb lbs mg ml oz pc pk qt sq'.split(' '),
 );
 const ACRONYMS = new Set(
   'AA AAA BBQ DHA EVOO GB HD HDMI II III KS LCD LED OLED PC QLED SPF SSD TB TV UHD US USA USB USDA UV XL'.split(

@@ -9,6 +9,7 @@ export interface TagDraft {
   /** The regular price of a savings tag. */
   wasPrice: string | null;
   hasAsterisk: boolean;
+  /** description then ends in PRICE PER POUND, so that a post says so. */
   isPerPound: boolean;
   /** The photo shows a receipt, which must not be published. All other fields are then null or false. */
   isReceipt: boolean;

@@ -24,6 +24,10 @@ export function getWidth(box: TextBox): number {
   return box.right - box.left;
 }
 
+export function getCharacterWidth(box: TextBox): number {
+  return getWidth(box) / box.text.length;
+}
+
 export function getCenterX(box: TextBox): number {
   return (box.left + box.right) / 2;
 }

@@ -1,20 +1,20 @@
 import { findBest } from '../collections';
 
-import { compareBoxes, getWidth, type TextBox } from './boxes';
+import { compareBoxes, getCharacterWidth, getWidth, type TextBox } from './boxes';
 
 /** The number of following boxes, in vertical order, that can share a row with a box. */
 const NEIGHBOR_COUNT = 16;
 /** In text heights. */
 const MAX_VERTICAL_OFFSET = 0.45;
 const MAX_WORD_GAP = 0.7;
+const MIN_HEIGHT_RATIO = 0.55;
 /** In character widths. */
 const MAX_OVERLAP = 2.5;
 const MIN_REPEAT_OVERLAP = 0.55;
-const MIN_HEIGHT_RATIO = 0.55;
+const MAX_DIGIT_GAP = 0.5;
 
-function getCharacterWidth(box: TextBox): number {
-  return getWidth(box) / box.text.length;
-}
+/** The two parts of an item number or an amount, with a bar between them. */
+const SPLIT_NUMBER = /^\d+\|\d+$|^\d{1,3}\|\d+[.,]/;
 
 function orderHorizontally(first: TextBox, second: TextBox): [TextBox, TextBox] {
   return first.left + first.right <= second.left + second.right ? [first, second] : [second, first];
@@ -43,14 +43,15 @@ function getVerticalOffset(leftBox: TextBox, rightBox: TextBox): number {
 function joinTexts(leftBox: TextBox, rightBox: TextBox): string {
   const overlap = getOverlap(leftBox, rightBox);
   if (overlap >= MIN_REPEAT_OVERLAP) {
-    for (let length = Math.round(overlap); length > 0; length -= 1) {
+    for (let length = Math.min(Math.round(overlap), rightBox.text.length); length > 0; length -= 1) {
       if (leftBox.text.endsWith(rightBox.text.slice(0, length)))
         return leftBox.text + rightBox.text.slice(length);
     }
     // Part of the last digit can be read as another digit.
     if (/\d$/.test(leftBox.text) && /^\d /.test(rightBox.text)) return leftBox.text + rightBox.text.slice(1);
   }
-  return `${leftBox.text} ${rightBox.text}`;
+  const isSplitNumber = overlap > -MAX_DIGIT_GAP && SPLIT_NUMBER.test(`${leftBox.text}|${rightBox.text}`);
+  return leftBox.text + (isSplitNumber ? '' : ' ') + rightBox.text;
 }
 
 function mergeRow(row: TextBox[]): TextBox {
@@ -67,8 +68,11 @@ function mergeRow(row: TextBox[]): TextBox {
     }));
 }
 
-/** Joins boxes on a common baseline, best-aligned pairs first. boxes must be in vertical order. */
-function joinBoxes(boxes: TextBox[], maxGap: number): TextBox[] {
+/**
+ * Joins boxes on a common baseline, best-aligned pairs first. boxes must be in vertical order, and maxGap is
+ * in text heights.
+ */
+export function joinBoxes(boxes: TextBox[], maxGap: number): TextBox[] {
   const pairs: { leftBox: TextBox; rightBox: TextBox; cost: number }[] = [];
   boxes.forEach((box, index) => {
     for (const neighbor of boxes.slice(index + 1, index + 1 + NEIGHBOR_COUNT)) {
@@ -97,9 +101,4 @@ function joinBoxes(boxes: TextBox[], maxGap: number): TextBox[] {
 /** Joins the boxes that recognition split at a space or inside a word. */
 export function joinAdjacentBoxes(boxes: TextBox[]): TextBox[] {
   return joinBoxes(boxes, MAX_WORD_GAP);
-}
-
-/** Joins all boxes of each row, across columns. */
-export function joinRows(boxes: TextBox[]): TextBox[] {
-  return joinBoxes(boxes, Infinity);
 }

@@ -2,7 +2,7 @@ import type { Cents } from '@/utils/money';
 
 import { findBest } from '../collections';
 
-import { createRow, type Row, type RowKind } from './rows';
+import { createRow, restoreAmount, type Row, type RowKind } from './rows';
 
 /** A row to which an amount can belong. */
 export interface Candidate {
@@ -35,9 +35,10 @@ const WEAK_SCORE = 1.2;
 const SCORE_BY_KIND: Partial<Record<RowKind, number>> = {
   fee: FULL_SCORE,
   quantity: FULL_SCORE,
-  subtotal: FULL_SCORE,
-  tax: FULL_SCORE,
-  total: FULL_SCORE,
+  // When amounts are missing from the end of a column, the later rows go without.
+  subtotal: FULL_SCORE - 0.1,
+  tax: FULL_SCORE - 0.2,
+  total: FULL_SCORE - 0.3,
   footer: WEAK_SCORE,
 };
 
@@ -114,11 +115,11 @@ export function alignAmounts(rows: Row[], amounts: LoneAmount[]): Row[] {
     const rowIndex = rowIndexByAmountIndex.get(amountIndex) ?? -1;
     const row = rows[rowIndex];
     if (row) {
-      groups[rowIndex]?.splice(0, 1, row.amount === null ? { ...row, amount } : createRow(row.text, amount));
+      groups[rowIndex]?.splice(0, 1, { ...row, amount });
       lastAssignedIndex = rowIndex;
     } else {
       (groups[Math.max(lastAssignedIndex, precedingRowIndex)] ?? leadingRows).push(createRow('', amount));
     }
   });
-  return [...leadingRows, ...groups.flat()];
+  return [...leadingRows, ...groups.flat()].map(restoreAmount);
 }

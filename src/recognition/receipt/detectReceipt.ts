@@ -1,6 +1,10 @@
 import type { RecognizedPage } from '@/platform/types';
 
+import { DIGIT } from '../text/characters';
+
 import { readPhotoRows } from './photoRows';
+
+const LABELED_MEMBER_NUMBER = new RegExp(`M\\w{1,3}[B8]\\w?R${DIGIT}{9}`);
 
 /** Whether a photo shows any part of a receipt. */
 export function isReceiptPhoto(page: RecognizedPage): boolean {
@@ -15,8 +19,6 @@ export function isReceiptPhoto(page: RecognizedPage): boolean {
   return (
     itemRows.length >= 3 ||
     paymentRows.length >= 2 ||
-    rows.some(
-      (row) => row.kind === 'subtotal' || (row.kind === 'member' && /M.?[MN]BE.*\d{6}/.test(row.text)),
-    )
+    rows.some((row) => row.kind === 'subtotal' || LABELED_MEMBER_NUMBER.test(row.text.replace(/\W/g, '')))
   );
 }

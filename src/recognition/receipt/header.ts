@@ -33,13 +33,16 @@ function matchBarcode(row: Row): RegExpExecArray | null {
 }
 
 function parseDate(row: Row): CalendarDate | null {
-  if (/BIRTH|EXP|VALID|UNTIL|RENEW/.test(row.text)) return null;
+  const isDescription = row.kind === 'item' && row.itemNumber !== null && row.description !== null;
+  if (isDescription || /BIRTH|EXP|VALID|UNTIL|RENEW/.test(row.text)) return null;
   const barcode = matchBarcode(row);
   if (barcode) return toCalendarDate(barcode[2], barcode[3], barcode[4]);
 
-  const text = row.text.replace(/\S+/g, (word) => (/\d.*\d.*\d/.test(word) ? restoreDigits(word) : word));
+  const text = row.text
+    .replace(/\S+/g, (word) => (/\d.*\d.*\d/.test(word) ? restoreDigits(word) : word))
+    .replace(/\/20 (?=\d\d(?: \d\d:|$))/, '/20');
   // Digits alone, such as an item number, are a date only beside a time.
-  const canBeMisread = /\d\/\d|\d:\d\d/.test(text) && row.amount === null;
+  const canBeMisread = /\d\/\d|\d:\d\d/.test(text) && (row.kind === 'marker' || row.amount === null);
   const yearFirst = YEAR_FIRST_DATE.exec(text) ?? (canBeMisread ? MISREAD_YEAR_FIRST_DATE.exec(text) : null);
   if (yearFirst) return toCalendarDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   const monthFirst =
@@ -65,7 +68,7 @@ function parseWarehouseNumber(row: Row): number | null {
 
 /** The date prints several times, so the majority decides. */
 export function findPurchaseDate(rows: Row[]): CalendarDate | null {
-  return findMostFrequent(rows.filter((row) => row.kind !== 'savings').map(parseDate));
+  return findMostFrequent(rows.map(parseDate));
 }
 
 /** The number prints several times, so the majority decides. */

@@ -1,9 +1,13 @@
-import { countMatches, parseDigits, restoreLetters } from '../text/characters';
+import { countMatches, DIGIT, parseDigits, restoreLetters } from '../text/characters';
 
 const MAX_ITEM_NUMBER_LENGTH = 7;
 /** The width of a printed receipt's description column, in characters. */
 const DESCRIPTION_WIDTH = 12;
 const UNIT = /^(?:LBS?|OZ|CT|PK|PC|DZ|KG|GAL|ML|IN|FT|QT|L|G)\b/;
+
+const ATTACHED_DESCRIPTION = new RegExp(`^(\\d${DIGIT}{1,7}\\d)([A-Z*%]{2}.*|[A-Z*%][^A-Z\\d].*)$`);
+
+const LONG_NUMBER = new RegExp(`${DIGIT}(?:[ -]?${DIGIT}){7,}`, 'g');
 
 export interface ItemLabel {
   itemNumber: string | null;
@@ -23,26 +27,23 @@ export function removeLeadingFlags(text: string): string {
 
 /** Splits a token such as "30669BANANAS", whose space was lost. */
 function splitAttachedDescription(token: string, rest: string): NumberAndRest | null {
-  const match = /^(\d[\dOBIS]+\d)([A-Z*%]{2}.*|[A-Z*%][^A-Z\d].*)$/.exec(token);
+  const match = ATTACHED_DESCRIPTION.exec(token);
   if (!match) return null;
   const [, digits = '', letters = ''] = match;
-  const splitAt = (index: number): NumberAndRest => [token.slice(0, index), `${token.slice(index)} ${rest}`];
-
-  if (digits.length > MAX_ITEM_NUMBER_LENGTH + 2) return null;
-  if (digits.length > MAX_ITEM_NUMBER_LENGTH) return splitAt(MAX_ITEM_NUMBER_LENGTH);
-  // ORG is the most common first word, and its O is often read as a zero.
-  if (digits.endsWith('0') && letters.startsWith('RG')) return splitAt(digits.length - 1);
   // In "37414LB" the boundary between the item number and the size is unknown.
   if (UNIT.test(letters) || letters.startsWith('%')) return [`${digits}?`, `${letters} ${rest}`];
-  return splitAt(digits.length);
+  // ORG is the most common first word, and its O is often read as a zero.
+  const digitCount = digits.endsWith('0') && letters.startsWith('RG') ? digits.length - 1 : digits.length;
+  const index = Math.min(digitCount, MAX_ITEM_NUMBER_LENGTH);
+  return [token.slice(0, index), `${token.slice(index)} ${rest}`];
 }
 
 /** Joins "12003 45 ORG OAT BAR", unless the second number starts the description, as in "6100 3 LB SLAW". */
 function joinSplitNumber(token: string, rest: string): NumberAndRest | null {
   const [, fragment = '', description = ''] = /^(\S+) (.*[A-Z].*)$/.exec(rest) ?? [];
-  const isNumber = /^\d+$/.test(fragment) && token.length + fragment.length <= MAX_ITEM_NUMBER_LENGTH;
+  const isNumber = parseDigits(fragment) !== null && token.length + fragment.length <= MAX_ITEM_NUMBER_LENGTH;
   if (!isNumber || UNIT.test(description)) return null;
-  return fragment.length > 3 || rest.length > DESCRIPTION_WIDTH ? [token + fragment, description] : null;
+  return fragment.length > 2 || rest.length > DESCRIPTION_WIDTH ? [token + fragment, description] : null;
 }
 
 function splitNumberColumn(text: string): NumberAndRest {
@@ -53,9 +54,9 @@ function splitNumberColumn(text: string): NumberAndRest {
 
   const isSize = token.length <= 2 && UNIT.test(rest);
   if (isSize) return ['', text];
+  if (toItemNumber(token)) return joinSplitNumber(token, rest) ?? [token, rest];
   const attached = splitAttachedDescription(token, rest);
   if (attached) return attached;
-  if (parseDigits(token)) return joinSplitNumber(token, rest) ?? [token, rest];
   const isDamagedNumber = countMatches(token, /\d/g) >= Math.max(3, token.length - 2) && !token.includes('/');
   return isDamagedNumber ? [token, rest] : ['', text];
 }
@@ -69,7 +70,7 @@ export function toItemNumber(numberText: string): string | null {
 function cleanDescription(text: string): string | null {
   const description = text
     // No description has this many digits, and a member number does.
-    .replace(/\d(?:[ -]?\d){7,}/g, '')
+    .replace(LONG_NUMBER, (number) => (countMatches(number, /\d/g) >= 6 ? '' : number))
     .replace(/^[^A-Z\d]+|[^A-Z\d%)+"']+$/g, '');
   return /[A-Z].*[A-Z\d]|\d.*[A-Z]/.test(description) ? restoreLetters(description) : null;
 }

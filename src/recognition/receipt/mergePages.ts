@@ -83,17 +83,23 @@ function findOverlaps(upper: Row[], lower: Row[]): Merge[] {
   return upper.map((_, startIndex) => mergeAt(upper, lower, startIndex)).filter((merge) => merge.score > 0);
 }
 
+function isFollowedBy(upper: ReceiptSections, lower: ReceiptSections): boolean {
+  return upper !== lower && !upper.hasFooter && findOverlaps(upper.entries, lower.entries).length > 0;
+}
+
 /** Puts the header first and the footer last. Between them, each page is followed by one that overlaps it. */
 function orderPages(pages: ReceiptSections[]): ReceiptSections[] {
   const getRank = (page: ReceiptSections) => (page.hasHeader ? -1 : Number(page.hasFooter));
   const remainingPages = [...pages].sort((a, b) => getRank(a) - getRank(b));
-  const orderedPages = remainingPages.splice(0, 1);
-  while (remainingPages.length > 0) {
-    const upper = orderedPages.at(-1)?.entries ?? [];
-    const index = remainingPages.findIndex(
-      (page) => !page.hasFooter && findOverlaps(upper, page.entries).length > 0,
-    );
-    orderedPages.push(...remainingPages.splice(Math.max(index, 0), 1));
+  const firstIndex = remainingPages[0]?.hasHeader
+    ? 0
+    : remainingPages.findIndex(
+        (page) => !page.hasFooter && !pages.some((upper) => isFollowedBy(upper, page)),
+      );
+  const orderedPages = remainingPages.splice(Math.max(firstIndex, 0), 1);
+  for (let upper = orderedPages[0]; upper && remainingPages.length > 0; upper = orderedPages.at(-1)) {
+    const nextIndex = remainingPages.findIndex((page) => !page.hasFooter && isFollowedBy(upper, page));
+    orderedPages.push(...remainingPages.splice(Math.max(nextIndex, 0), 1));
   }
   return orderedPages;
 }

@@ -1,7 +1,10 @@
+import type { Cents } from '@/utils/money';
+
 import { findMostFrequent, groupValues } from '../collections';
 import { hasShelfPriceEnding } from '../text/amounts';
 import { getLetterKey } from '../text/characters';
 
+import { toItemNumber } from './itemLabel';
 import type { Row } from './rows';
 
 /** The quantity that a "2 @ 4.99" row gives to entry, or null when their amounts disagree. */
@@ -45,6 +48,34 @@ function applyQuantities(entries: Row[]): Row[] {
   });
 }
 
+/** Uses the numbers on other rows to find where a number ends whose spaces were misread. */
+function restoreNumberBoundaries(entries: Row[]): Row[] {
+  const knownNumbers = new Set(entries.map((row) => row.itemNumber));
+  return entries.map((row) => {
+    if (row.kind === 'savings' && row.amount === null) {
+      // "/12003454.00-" is a reference and an amount.
+      const [, digits = '', cents] = /\/ ?(\d+)[.,](\d\d)/.exec(row.text) ?? [];
+      const numberLength = [1, 2, 3]
+        .map((count) => digits.length - count)
+        .find((length) => knownNumbers.has(digits.slice(0, length)));
+      if (numberLength === undefined) return row;
+      const itemNumber = digits.slice(0, numberLength);
+      return {
+        ...row,
+        itemNumber,
+        numberText: itemNumber,
+        amount: -Number(digits.slice(numberLength) + cents),
+      };
+    }
+    // "120034 5 OATS" is item 1200345.
+    const [, fragment, description = null] = /^(\d+) (.+)$/.exec(row.description ?? '') ?? [];
+    const itemNumber = row.numberText + fragment;
+    return fragment && knownNumbers.has(itemNumber)
+      ? { ...row, itemNumber, numberText: itemNumber, description }
+      : row;
+  });
+}
+
 function getDescriptionKey(row: Row): string {
   return `${getLetterKey(row.description ?? '')} ${Math.abs(row.amount ?? 0)}`;
 }
@@ -58,18 +89,32 @@ function fillFromRepeatedLines(entries: Row[]): Row[] {
   return entries.map((row) => {
     if (row.kind !== 'item') return row;
     if (row.itemNumber === null && row.description !== null) {
-      const twins = itemsByDescription.get(getDescriptionKey(row)) ?? [];
-      return { ...row, itemNumber: findMostFrequent(twins.map((twin) => twin.itemNumber)) };
+      const duplicates = itemsByDescription.get(getDescriptionKey(row)) ?? [];
+      return { ...row, itemNumber: findMostFrequent(duplicates.map((duplicate) => duplicate.itemNumber)) };
     }
     if (row.itemNumber !== null && row.amount === null) {
-      const twins = (itemsByNumber.get(row.itemNumber) ?? []).filter(
-        (twin) => twin.quantity === row.quantity,
+      const duplicates = (itemsByNumber.get(row.itemNumber) ?? []).filter(
+        (duplicate) => duplicate.quantity === row.quantity,
       );
-      const amount = findMostFrequent(twins.map((twin) => twin.amount));
+      const amount = findMostFrequent(duplicates.map((duplicate) => duplicate.amount));
       return amount !== null && amount > 0 && hasShelfPriceEnding(amount) ? { ...row, amount } : row;
     }
     return row;
   });
+}
+
+/** Identifies a unit by its price together with its number or its description. */
+function getUnitKeys(row: Row): string[] {
+  const unitPrice = Math.abs(row.amount ?? 0) / row.quantity;
+  return [row.itemNumber, row.description].flatMap((name) => (name === null ? [] : `${name} ${unitPrice}`));
+}
+
+/** A negative item row that cancels nothing is savings whose slash was lost, or has a stray minus sign. */
+function reclassifyNegativeItem(row: Row, amount: Cents): Row {
+  const isPrice = row.description !== null && amount % 5 !== 0;
+  if (isPrice) return { ...row, amount: -amount };
+  const reference = /\d{3,}$/.exec(row.text)?.[0] ?? '';
+  return { ...row, kind: 'savings', numberText: reference, itemNumber: toItemNumber(reference) };
 }
 
 /**
@@ -77,7 +122,7 @@ function fillFromRepeatedLines(entries: Row[]): Row[] {
  * Savings are negative, and a VOID reverses the item after it together with that item's savings.
  */
 function applySigns(entries: Row[]): Row[] {
-  const seenItemNumbers = new Set<string | null>();
+  const unitKeys = new Set<string>();
   let isAfterVoid = false;
   let isAfterVoidedItem = false;
 
@@ -87,22 +132,20 @@ function applySigns(entries: Row[]): Row[] {
       return [];
     }
     const isNegative = (row.amount ?? 0) < 0;
-    const isRepeat = row.itemNumber !== null && seenItemNumbers.has(row.itemNumber);
+    const isRepeat = getUnitKeys(row).some((key) => unitKeys.has(key));
     const isVoidedItem =
       row.kind === 'item' && (isAfterVoid ? isNegative || isRepeat : isNegative && isRepeat);
     const isVoidedSavings = row.kind === 'savings' && !isNegative && (isAfterVoid || isAfterVoidedItem);
-    if (row.kind === 'item') seenItemNumbers.add(row.itemNumber);
+    if (row.kind === 'item' && !isNegative) getUnitKeys(row).forEach((key) => unitKeys.add(key));
     [isAfterVoid, isAfterVoidedItem] = [false, isVoidedItem];
 
     if (row.amount === null || isVoidedSavings) return row;
     if (isVoidedItem || row.kind === 'savings') return { ...row, amount: -Math.abs(row.amount) };
-    if (row.kind !== 'item' || !isNegative) return row;
-    // Any other negative amount is savings whose slash was not read.
-    return { ...row, kind: 'savings', itemNumber: null, numberText: /\d+$/.exec(row.text)?.[0] ?? '' };
+    return row.kind === 'item' && isNegative ? reclassifyNegativeItem(row, row.amount) : row;
   });
 }
 
 /** Reduces entries to item, savings and fee rows whose amounts sum to the subtotal. */
 export function normalizeEntries(entries: Row[]): Row[] {
-  return applySigns(fillFromRepeatedLines(applyQuantities(entries)));
+  return applySigns(fillFromRepeatedLines(applyQuantities(restoreNumberBoundaries(entries))));
 }

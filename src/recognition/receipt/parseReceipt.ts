@@ -1,13 +1,15 @@
 import type { RecognizedPage } from '@/platform/types';
 import { type Cents, toAmount } from '@/utils/money';
 
+import { getSum } from '../collections';
 import type { ReceiptDraft } from '../types';
 
+import { createDraftLines, getRoundingRemainder } from './draftLines';
 import { findPurchaseDate, findWarehouseNumber } from './header';
 import { mergePages } from './mergePages';
 import { normalizeEntries } from './normalizeEntries';
 import { readPhotoRows } from './photoRows';
-import { buildLines } from './purchases';
+import { buildPurchases } from './purchases';
 import { getEntryTotal, reconcileAmounts } from './reconcile';
 import type { Row } from './rows';
 import { type ReceiptSections, splitSections } from './sections';
@@ -30,7 +32,15 @@ function isRefundReceipt(rows: Row[]): boolean {
 function resolveEntries(pages: ReceiptSections[]): { entries: Row[]; subtotal: Cents | null } {
   const subtotals = pages.flatMap((page) => page.subtotals).filter((amount) => amount >= 0);
   const fragments = pages.flatMap((page) => page.fragments);
-  const merges = mergePages(pages);
+  // The edge of a photo can cut the label off a subtotal that the next photo shows in full.
+  const isCutSubtotal = (row: Row, index: number) =>
+    index > 0 && row.text === '' && subtotals.includes(row.amount ?? -1);
+  const merges = mergePages(
+    pages.map((page) => ({
+      ...page,
+      entries: page.entries.filter((row, index) => !isCutSubtotal(row, index)),
+    })),
+  );
 
   for (const merge of merges) {
     const entries = normalizeEntries(merge);
@@ -51,12 +61,13 @@ export function parseReceipt(pages: (RecognizedPage | string)[]): ReceiptDraft {
     return { ...header, subtotal: null, feeTotal: '0.00', isRefund: true, lines: [] };
 
   const { entries, subtotal } = resolveEntries(pageRows.map(splitSections));
-  const { lines, feeTotal } = buildLines(entries);
+  const purchases = buildPurchases(entries, subtotal !== null && subtotal !== getEntryTotal(entries));
+  const fees = entries.filter((row) => row.kind === 'fee');
   return {
     ...header,
     subtotal: subtotal === null ? null : toAmount(subtotal),
-    feeTotal: toAmount(feeTotal),
+    feeTotal: toAmount(getEntryTotal(fees) + getSum(purchases.map(getRoundingRemainder))),
     isRefund: false,
-    lines,
+    lines: createDraftLines(purchases),
   };
 }

@@ -2,14 +2,14 @@ import type { RecognizedPage } from '@/platform/types';
 
 import { getMedian } from '../collections';
 import { getCenterY, getSlope, getUprightBoxes, type TextBox } from '../layout/boxes';
-import { joinAdjacentBoxes, joinRows } from '../layout/joinBoxes';
+import { joinAdjacentBoxes, joinBoxes } from '../layout/joinBoxes';
 
 import { alignAmounts, type LoneAmount } from './alignAmounts';
 import { isFlag, parseLoneAmount, parseRow, type Row } from './rows';
 
 /** In rows. */
 const MAX_OFFSET = 1.6;
-const OFFSET_COST = 0.3;
+const OFFSET_COST = 0.6;
 /** The number of labels on each side of an amount that are considered for it. */
 const SEARCH_RADIUS = 4;
 /** A label that ends in an amount, such as "VODKA 1.75", takes another only when it is well aligned. */
@@ -64,8 +64,15 @@ function locateAmounts(labels: Column, rows: Row[], amounts: Column): LoneAmount
 /** Rebuilds the printed rows of a photo from its geometry. */
 export function readPhotoRows(page: RecognizedPage): Row[] {
   const boxes = joinAdjacentBoxes(getUprightBoxes(page)).filter((box) => !isFlag(box.text));
-  const amountBoxes = new Set(boxes.filter((box) => parseLoneAmount(box.text) !== null));
-  const labelBoxes = joinRows(boxes.filter((box) => !amountBoxes.has(box)));
+  // An amount to the left of most text is a unit price or a misread item number.
+  const textLeft = getMedian(boxes.filter((box) => /[A-Z]{3}/.test(box.text)).map((box) => box.left));
+  const amountBoxes = new Set(
+    boxes.filter((box) => box.left > textLeft && parseLoneAmount(box.text) !== null),
+  );
+  const labelBoxes = joinBoxes(
+    boxes.filter((box) => !amountBoxes.has(box)),
+    Infinity,
+  );
   const rows = labelBoxes.map((box) => parseRow(box.text, box.isLowerCase));
   return alignAmounts(rows, locateAmounts(createColumn(labelBoxes), rows, createColumn([...amountBoxes])));
 }

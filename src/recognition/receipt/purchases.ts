@@ -1,14 +1,15 @@
-import { type Cents, MAX_PRICE_CENTS, toAmount } from '@/utils/money';
+import type { Cents } from '@/utils/money';
 
-import { getSum, groupValues } from '../collections';
-import { hasShelfPriceEnding } from '../text/amounts';
 import { restoreDigits } from '../text/characters';
 import { isSimilar } from '../text/similarity';
-import type { ReceiptDraftLine } from '../types';
 
 import type { Row } from './rows';
 
-interface Purchase extends Pick<Row, 'itemNumber' | 'numberText' | 'description' | 'amount' | 'quantity'> {
+/** An item row with the savings that refer to it. A voided purchase has a quantity of 0. */
+export interface Purchase extends Pick<
+  Row,
+  'itemNumber' | 'numberText' | 'description' | 'amount' | 'quantity'
+> {
   /** Positive. Null when a savings row applies whose amount was not read. */
   savings: Cents | null;
 }
@@ -20,10 +21,10 @@ interface Basket {
 
 function addPurchase(basket: Basket, row: Row): void {
   const purchase = { ...row, savings: 0 };
+  const duplicates = basket.purchasesByNumber.get(row.itemNumber) ?? [];
+  duplicates.push(purchase);
+  basket.purchasesByNumber.set(row.itemNumber, duplicates);
   basket.purchases.push(purchase);
-  const twins = basket.purchasesByNumber.get(row.itemNumber) ?? [];
-  twins.push(purchase);
-  basket.purchasesByNumber.set(row.itemNumber, twins);
 }
 
 function findPurchases(basket: Basket, itemNumber: string | null): Purchase[] {
@@ -31,116 +32,93 @@ function findPurchases(basket: Basket, itemNumber: string | null): Purchase[] {
   return (basket.purchasesByNumber.get(itemNumber) ?? []).filter((purchase) => purchase.quantity > 0);
 }
 
-/** Cancels row.quantity units. Returns false when no earlier purchase matches row. */
-function voidPurchase(basket: Basket, row: Row): boolean {
+/** Cancels row.quantity units, with their share of the savings. */
+function voidPurchase(basket: Basket, row: Row): void {
   const hasSameUnitPrice = ({ amount, quantity }: Purchase) =>
     quantity > 0 && amount !== null && amount * row.quantity === -(row.amount ?? 0) * quantity;
-  const twins = findPurchases(basket, row.itemNumber);
+  const matches = findPurchases(basket, row.itemNumber);
   const purchase =
-    twins.findLast(hasSameUnitPrice) ?? twins.at(-1) ?? basket.purchases.findLast(hasSameUnitPrice);
-  if (!purchase) return false;
+    matches.findLast(hasSameUnitPrice) ?? matches.at(-1) ?? basket.purchases.findLast(hasSameUnitPrice);
+  if (!purchase) return;
 
   const remainingShare = Math.max(0, purchase.quantity - row.quantity) / purchase.quantity;
   purchase.quantity = Math.round(purchase.quantity * remainingShare);
   purchase.amount = purchase.amount && Math.round(purchase.amount * remainingShare);
   purchase.savings = purchase.savings && Math.round(purchase.savings * remainingShare);
-  return true;
 }
 
-/** Whether a savings row's reference is the purchase's number with one error in either. */
-function isMisreadReference(reference: string, purchase: Purchase): boolean {
-  const number = restoreDigits(purchase.numberText);
-  if (purchase.quantity === 0 || number.length < 3) return false;
+function hasNoSavings(purchase: Purchase): boolean {
+  return purchase.savings === 0;
+}
+
+/** Whether a savings row's reference is the purchase's number with a recognition error in either. */
+function isMisreadReference(row: Row, purchase: Purchase): boolean {
+  const [reference, number] = [restoreDigits(row.numberText), restoreDigits(purchase.numberText)];
+  if (purchase.quantity === 0 || number.length < 3 || reference.length < 3) return false;
   // A slash that is read as a digit attaches to the reference.
   return reference.endsWith(number) || isSimilar(reference, number, 1);
 }
 
 /** The purchases that a savings row can refer to, in printed order. */
-function findSavingsTargets(basket: Basket, row: Row): Purchase[] {
-  const previous = basket.purchases.findLast((purchase) => purchase.quantity > 0);
+function findSavingsTargets(basket: Basket, row: Row, canLackRows: boolean): Purchase[] {
   const exactMatches = findPurchases(basket, row.itemNumber);
-  const isPreviousUnnumbered = previous?.itemNumber === null && previous.savings === 0;
-  if (exactMatches.some((purchase) => purchase.savings === 0)) return exactMatches;
+  if (exactMatches.some(hasNoSavings)) return exactMatches;
 
-  const reference = restoreDigits(row.numberText);
+  const previous = basket.purchases.findLast((purchase) => purchase.quantity > 0);
+  if (!previous) return [];
+  const isPreviousPossible =
+    previous.itemNumber === null || row.numberText === '' || isMisreadReference(row, previous);
+  if (isPreviousPossible && hasNoSavings(previous)) return [previous];
+  if (exactMatches.length > 0) return canLackRows ? [] : exactMatches;
+
   const nearMatch = basket.purchases.findLast(
-    (purchase) => purchase.savings === 0 && isMisreadReference(reference, purchase),
+    (purchase) => hasNoSavings(purchase) && isMisreadReference(row, purchase),
   );
-  if (nearMatch && (exactMatches.length === 0 || nearMatch === previous)) return [nearMatch];
-  if (exactMatches.length > 0 && !isPreviousUnnumbered) return exactMatches;
-  // A reference that resembles no number belongs to an item outside the photo, unless it is a fragment.
-  const isOtherItem = row.itemNumber !== null && row.itemNumber.length > 3 && !isPreviousUnnumbered;
-  const isRelated = isSimilar(reference, previous?.itemNumber ?? '', 3);
-  return previous && (!isOtherItem || isRelated) ? [previous] : [];
+  if (nearMatch) return [nearMatch];
+  const isOtherItem = row.itemNumber !== null && !previous.numberText.includes(row.itemNumber);
+  return canLackRows && isOtherItem ? [] : [previous];
 }
 
-/** Returns false when row refers to no purchase. */
-function applySavings(basket: Basket, row: Row): boolean {
-  const targets = findSavingsTargets(basket, row);
-  const undiscounted = targets.filter((purchase) => purchase.savings === 0);
+/** Whether the reference is a better reading than the purchase's own number, which lost a first digit. */
+function isMoreComplete(row: Row, purchase: Purchase): boolean {
+  const hasExtraDigit = row.itemNumber?.slice(1) === purchase.itemNumber && row.text.includes('/');
+  return purchase.itemNumber === null || hasExtraDigit;
+}
+
+function applySavings(row: Row, targets: Purchase[]): void {
+  const undiscounted = targets.filter(hasNoSavings);
   // "2 @ 4.00" savings can cover two separate rows of one unit.
   const isShared =
     undiscounted.length >= row.quantity && undiscounted.every(({ quantity }) => quantity === 1);
   const recipients = (undiscounted.length > 0 ? undiscounted : targets).slice(isShared ? -row.quantity : -1);
 
   for (const purchase of recipients) {
-    const isKnown = row.amount !== null && purchase.savings !== null;
-    purchase.savings = isKnown ? (purchase.savings ?? 0) - (row.amount ?? 0) / recipients.length : null;
-    // Recognition loses digits more often than it adds them.
-    const hasLostDigit = row.text.includes('/') && row.itemNumber?.slice(1) === purchase.itemNumber;
-    if (purchase.itemNumber === null || (hasLostDigit && !/^[17]/.test(row.numberText))) {
-      purchase.itemNumber = row.itemNumber;
-    }
+    purchase.savings =
+      row.amount === null || purchase.savings === null
+        ? null
+        : purchase.savings - row.amount / recipients.length;
+    if (isMoreComplete(row, purchase)) purchase.itemNumber = row.itemNumber;
   }
-  return recipients.length > 0;
 }
 
-function getPaidPrice({ amount, savings, quantity }: Purchase): Cents | null {
-  if (amount === null || savings === null) return null;
-  const paidPrice = Math.round((amount - savings) / quantity);
-  return paidPrice >= 0 && paidPrice <= MAX_PRICE_CENTS ? paidPrice : null;
-}
-
-/** Purchases with the same item number and paid price become one line. */
-function createLines(purchases: Purchase[]): ReceiptDraftLine[] {
-  const groups = groupValues(purchases, (purchase) => {
-    const paidPrice = getPaidPrice(purchase);
-    return purchase.itemNumber === null || paidPrice === null
-      ? purchase
-      : `${purchase.itemNumber} ${paidPrice}`;
-  });
-  return [...groups.values()].flatMap((group) => {
-    const [first] = group;
-    if (!first) return [];
-    const paidPrice = getPaidPrice(first);
-    return {
-      itemNumber: first.itemNumber,
-      description: group.find((purchase) => purchase.description !== null)?.description ?? null,
-      paidPrice: paidPrice === null ? null : toAmount(paidPrice),
-      quantity: getSum(group.map((purchase) => purchase.quantity)),
-      isSoldByWeight: first.amount !== null && !hasShelfPriceEnding(first.amount / first.quantity),
-    };
-  });
-}
-
-function getRoundingRemainder(purchase: Purchase): Cents {
-  const paidPrice = getPaidPrice(purchase);
-  if (paidPrice === null) return 0;
-  return Math.round((purchase.amount ?? 0) - (purchase.savings ?? 0) - paidPrice * purchase.quantity);
-}
-
-/** Applies the savings and voids of normalized entries to their items. */
-export function buildLines(entries: Row[]): { lines: ReceiptDraftLine[]; feeTotal: Cents } {
+/**
+ * Applies the savings and voids of normalized entries to their items. With canLackRows, savings that match
+ * no item stand for an item whose row was not read, instead of applying to the preceding one.
+ */
+export function buildPurchases(entries: Row[], canLackRows: boolean): Purchase[] {
   const basket: Basket = { purchases: [], purchasesByNumber: new Map() };
-  let feeTotal = 0;
   for (const row of entries) {
     const amount = row.amount ?? 0;
-    if (row.kind === 'fee') feeTotal += amount;
+    if (row.kind === 'item') {
+      if (amount < 0) voidPurchase(basket, row);
+      else addPurchase(basket, row);
+    }
     // Positive savings reverse those of a voided item, which voidPurchase has already removed.
-    else if (row.kind === 'savings' && amount <= 0) applySavings(basket, row);
-    else if (row.kind === 'item' && amount < 0) voidPurchase(basket, row);
-    else if (row.kind === 'item') addPurchase(basket, row);
+    if (row.kind === 'savings' && amount <= 0) {
+      const targets = findSavingsTargets(basket, row, canLackRows);
+      if (targets.length > 0) applySavings(row, targets);
+      else basket.purchases.push({ ...row, description: null, amount: null, savings: null });
+    }
   }
-  const purchases = basket.purchases.filter((purchase) => purchase.quantity > 0);
-  return { lines: createLines(purchases), feeTotal: feeTotal + getSum(purchases.map(getRoundingRemainder)) };
+  return basket.purchases.filter((purchase) => purchase.quantity > 0);
 }

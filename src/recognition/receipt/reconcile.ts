@@ -21,10 +21,10 @@ function canFillAmount(row: Row, amount: Cents, fragments: string[]): boolean {
 }
 
 /** Whether row.amount is a likely misreading of amount. */
-function canCorrectAmount(row: Row, amount: Cents, twins: Row[]): boolean {
+function canCorrectAmount(row: Row, amount: Cents, duplicates: Row[]): boolean {
   if (row.amount === null || Math.sign(amount) !== Math.sign(row.amount)) return false;
   if (!isSimilar(String(row.amount), String(amount), 1)) return false;
-  if (row.itemNumber !== null && twins.some((twin) => twin.amount === amount)) return true;
+  if (row.itemNumber !== null && duplicates.some((duplicate) => duplicate.amount === amount)) return true;
   if (row.kind === 'savings') return row.amount % 5 !== 0 && amount % 10 === 0;
   return (
     row.kind === 'item' &&

@@ -1,6 +1,6 @@
 import type { Cents } from '@/utils/money';
 
-import { splitTrailingAmount } from '../text/amounts';
+import { splitDamagedAmount, splitLeadingAmount, splitTrailingAmount } from '../text/amounts';
 import { countMatches, DIGIT, getLetterKey, restoreDigits } from '../text/characters';
 import { isSimilar } from '../text/similarity';
 
@@ -22,7 +22,7 @@ export type RowKind =
 /** One printed row. In a savings row, itemNumber and numberText are its reference to an item. */
 export interface Row extends ItemLabel {
   kind: RowKind;
-  /** Normalized. It can hold a member number, so it is never copied to a draft. */
+  /** The normalized text before the amount. It can hold a member number, so no draft gets a copy. */
   text: string;
   isLowerCase: boolean;
   /** The unit price in a quantity row. */
@@ -33,17 +33,32 @@ export interface Row extends ItemLabel {
 type Label = Pick<Row, 'kind'> & Partial<Row>;
 
 const QUANTITY = new RegExp(`^(${DIGIT}{1,3})(?: ?[@©]| [AEOQX0689])$`);
-const FEE =
-  /REDEMP|\bCRV\b|DEPOSIT|\b(?:BO?TT?LE?|CAN) ?DEP|\bDEP\b|(?:\b|ECO|BAG|ENV)FEES?\b|ENVIRO\b|RECYCL\w* ?(?:F|CH)|\bCRF\b|\bEHF\b|SURCHARGE|\bLEVY\b|(?:BEV|LITER|LIQUOR|SPIRITS?|EXCISE)\w* ?TA?X/;
-const MARKER =
-  /BOTTOM ?OF|OF ?BASKET|\bB[O0]B ?C|[*X]{3}B[O0]B|PRE.?SCAN|DATE ?OF ?B|KEYED|AGE ?VERIF|ACTIVATED|ITEMS ?S[O0]LD|NUMBER ?[O0]F|WH[O0]LESALE$|SELF.?CHECK|^REFUND/;
-const FOOTER =
-  /^(?:VISA|MASTER ?CARD|AMEX|DEBIT|INTERAC|EFT|CASH|CHANGE|SHOP ?CARD|AMOUNT|AID|SEQ|APP|ACCT|TRAN ?ID|MERCHANT|WHSE|OP|RESP|INSTANT ?SAVINGS|TOTAL ?(?:TAX|DISC\w*)|THANK ?YOU)\b|APPR[O0]VED|CHIP ?READ|X{8}|% ?TAX|\b[GHPQ]ST\b/;
-const COUPON_NUMBER = new RegExp(`^[0ODQ]{3}[\\dA-Z]{5,7}`);
-const SAVINGS_PREFIX = new RegExp(
-  `^(?:[\\dA-Z]{0,2}\\d[\\dA-Z ]*?)?\\W*?(?:\\b|\\d)(?:[TI1]PD|CPN|IRC) ?[/71]?`,
+const FEE = joinPatterns(
+  /RED[EF][MNH]P|REDEM|\bCRV\b|DEPOSIT|\b(?:BO?TT?LE?|CAN) ?DEP|CONSIGNE/,
+  /(?:\b|ECO|BAG|ENVIRO)FEES?\b|(?:ENVIRO|RECYCL)\w* FE?$|FRAIS\b|\b(?:CRF|EHF|LEVY)\b|SURCHARGE/,
+  /(?:BEV|LITER|LIQUOR|SPIRITS?|EXCISE)\w* ?TA?X/,
+  // A deposit's reference to its item, which can wrap onto a row of its own.
+  /\b(?:E[EI]|QC|[CV]L) ?\/ ?\d{3}/,
 );
-const SAVINGS_SLASH = new RegExp(`^(?:${DIGIT}|[\\dA-Z]\\d| ){0,12}[^\\dA-Z/]{0,3}[/\\\\] ?#?`);
+const MARKER = joinPatterns(
+  /BOTTOM ?OF|OF ?BASKET|^BASKET[^ ]|\bBOB ?C|[*X]{3}BOB|PRE.?SCAN|ITEMS ?SOLD|NUMBER ?OF/,
+  /DATE ?OF ?B|KEYED|AGE ?VERIF|ACTIVATED|WHOLESALE$|SELF.?CHECK|^REFUND/,
+);
+const FOOTER = joinPatterns(
+  /^(?:VISA|MASTER ?CARD|AMEX|DEBIT|INTERAC|EFT|CASH|CHANGE|SHOP ?CARD|AMOUNT|ACCT|RESP|MERCHANT)\b/,
+  /^(?:AID|SEQ|APP|OP|TRAN ?ID|WHSE) ?[#:]|APPROVED|CHIP ?READ|X{8}/,
+  /^(?:INSTANT ?SAVINGS|TOTAL ?(?:TAX|DISC)|THANK ?YOU)|% ?TAX|\b[GHPQ]ST\b/,
+);
+const DATE_OR_TIME = /\d\/\d\d?\/\d\d|(?:\d{4}|\d\/\d\d) ?\d\d:\d\d/;
+const MEMBER_NUMBER = new RegExp(`(?:^|\\D)[1-9IL](?:[ -]?${DIGIT}){11}(?: [A-Z])?$`);
+const COUPON_NUMBER = /^[0ODQ]{3}(?=.{0,4}\d)[\dA-Z]{5,7}/;
+const SAVINGS_KEYWORD = /^(?:[\dA-Z ]*?\d)?\W*(?:[TI1]PD|(?:CPN|IRC)(?= ?[/\d]))/;
+// Only the coupon number precedes the slash. "123456 B/S THIGHS" and "123456 80/20 BEEF" are items.
+const SAVINGS_SLASH = new RegExp(`^(?:[A-Z]?${DIGIT}{3,12}(?: \\d{4,}| \\d+ )?)?[^\\dA-Z/]{0,4}[/\\\\]`);
+
+function joinPatterns(...patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map((pattern) => pattern.source).join('|'));
+}
 
 function parseTotalLabel(text: string): Label | null {
   if (/^\d{3}/.test(text)) return null;
@@ -55,7 +70,7 @@ function parseTotalLabel(text: string): Label | null {
 
 function parseMemberLabel(text: string): Label | null {
   const hasKeyword = text.split(/[^A-Z]+/).some((word) => isSimilar(word, 'MEMBER', 1));
-  const hasMemberNumber = /(?:^|\D)[1-9](?:[ -]?\d){11}$/.test(text) && countMatches(text, /\d/g) <= 14;
+  const hasMemberNumber = MEMBER_NUMBER.test(text) && countMatches(text, /\d/g) <= 14;
   // An item such as "35671 EXEC MEMBER" starts with its number.
   const startsWithItemNumber = /^\d{3,7} \D|^\d{3,7}[A-Z]{2}/.test(text);
   return (hasKeyword || hasMemberNumber) && !startsWithItemNumber ? { kind: 'member' } : null;
@@ -63,10 +78,7 @@ function parseMemberLabel(text: string): Label | null {
 
 /** Parses "0000123456 /1200345" and "2012345 TPD/1200345", also with the slash misread or lost. */
 function parseSavingsLabel(text: string): Label | null {
-  const isDate = /^\d{1,4}\/\d\d?\/\d\d/.test(text);
-  const isFraction = /^(?:\d+ )?\d{1,2}\/\d{1,2}(?!\d)/.test(text);
-  const slashPrefix = isDate || isFraction ? null : SAVINGS_SLASH.exec(text);
-  const prefix = SAVINGS_PREFIX.exec(text) ?? slashPrefix ?? COUPON_NUMBER.exec(text);
+  const prefix = SAVINGS_KEYWORD.exec(text) ?? SAVINGS_SLASH.exec(text) ?? COUPON_NUMBER.exec(text);
   if (!prefix) return null;
   const reference = text.slice(prefix[0].length).replace(/^.*\/|[^\dA-Z]/g, '');
   const numberText = countMatches(reference, /\d/g) * 2 > reference.length ? reference : '';
@@ -79,16 +91,17 @@ function parseQuantityLabel(text: string): Label | null {
 }
 
 function parseKeywordLabel(text: string): Label | null {
-  if (/^V[O0][I1L]D(?:ED)?\W*$/.test(text)) return { kind: 'void' };
-  if (FEE.test(text.replace(/0/g, 'O'))) return { kind: 'fee' };
+  const letters = text.replace(/0/g, 'O');
+  if (/^VO[I1L]D(?:ED)?\W*$/.test(letters)) return { kind: 'void' };
+  if (FEE.test(letters) || FEE.test(text)) return { kind: 'fee' };
   // A description can contain any keyword, as in "1234567 VISA GIFT CARD".
   if (/^\d{3,7} [A-Z]/.test(text) && !text.includes('ACTIVATED')) return null;
-  if (MARKER.test(text)) return { kind: 'marker' };
-  return FOOTER.test(text) ? { kind: 'footer' } : null;
+  if (MARKER.test(letters) || DATE_OR_TIME.test(text)) return { kind: 'marker' };
+  return FOOTER.test(letters) ? { kind: 'footer' } : null;
 }
 
 function parseLabel(labelText: string): Label {
-  const text = removeLeadingFlags(labelText);
+  const text = removeLeadingFlags(labelText.replace(/^VOID (?=.*\d{3})/, ''));
   return (
     parseQuantityLabel(text) ??
     parseTotalLabel(text) ??
@@ -106,17 +119,24 @@ export function createRow(labelText: string, amount: Cents | null, isLowerCase =
 
 /** Parses a row of normalized text, with or without an amount. */
 export function parseRow(text: string, isLowerCase = false): Row {
-  // An amount can be listed before its label.
-  const [, leadingAmount, label] = /^(\d+[.,]\d\d-?(?: ?[A-HNY])?) (.*\d{3}.*)$/.exec(text) ?? [];
-  const split =
-    splitTrailingAmount(text) ?? (label ? splitTrailingAmount(`${label} ${leadingAmount}`) : null);
-  return { ...createRow(split?.label ?? text, split?.amount ?? null, isLowerCase), text };
+  const split = splitTrailingAmount(text) ?? splitLeadingAmount(text);
+  return createRow(split?.label ?? text, split?.amount ?? null, isLowerCase);
+}
+
+/** Reads an amount with a damaged decimal point from the label of a row that has no other amount. */
+export function restoreAmount(row: Row): Row {
+  const isPurchase =
+    row.kind === 'savings' || (row.kind === 'item' && row.numberText !== '' && !row.isLowerCase);
+  const split = isPurchase && row.amount === null ? splitDamagedAmount(row.text) : null;
+  const restoredRow = split && createRow(split.label, split.amount);
+  // The digits of "0000123456 / 1209" are a reference.
+  return restoredRow && (row.kind === 'item' || restoredRow.numberText !== '') ? restoredRow : row;
 }
 
 /** The amount of text that holds nothing else, apart from a tax code or stray marks. */
 export function parseLoneAmount(text: string): Cents | null {
   const split = splitTrailingAmount(text);
-  return split && /^[^\dA-Z@]*$/.test(split.label) ? split.amount : null;
+  return split && isFlag(split.label) ? split.amount : null;
 }
 
 /** Whether text is only a tax code, part of the E column or stray marks. */

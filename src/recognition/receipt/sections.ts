@@ -15,11 +15,26 @@ export interface ReceiptSections {
 
 const ENTRY_KINDS: RowKind[] = ['item', 'savings', 'fee', 'quantity', 'void'];
 const FOOTER_KINDS: RowKind[] = ['tax', 'total', 'footer'];
-const STREET =
-  /\b(?:ROAD|RD|STREET|ST|AVE|AVENUE|BLVD|BOULEVARD|DRIVE|DR|WAY|PKWY|PARKWAY|HWY|HIGHWAY|LANE|LN)\b/;
+const ADDRESS =
+  /\b(?:ROAD|RD|STREET|ST|AVE|AVENUE|BLVD|BOULEVARD|DRIVE|DR|WAY|PKWY|PARKWAY|HWY|HIGHWAY|LANE|LN)\.?(?: [NSEW]\w*)?$|, ?[A-Z]{2} \d{5}/;
 
 function isPricedItem(row: Row): boolean {
   return row.kind === 'item' && row.numberText !== '' && row.amount !== null;
+}
+
+/** Finds a subtotal whose label was not read: it precedes the tax, or is the sum of the rows above it. */
+function restoreSubtotalRow(rows: Row[]): Row[] {
+  if (rows.some((row) => row.kind === 'subtotal')) return rows;
+  let total = 0;
+  let amountCount = 0;
+  const subtotalRow = rows.find((row, index) => {
+    if (row.amount === null || row.kind === 'quantity') return false;
+    const isSubtotal = rows[index + 1]?.kind === 'tax' || (amountCount > 1 && row.amount === total);
+    total += row.amount;
+    amountCount += 1;
+    return isSubtotal && row.kind === 'item' && row.numberText === '';
+  });
+  return rows.map((row) => (row === subtotalRow ? { ...row, kind: 'subtotal' } : row));
 }
 
 function findEndIndex(rows: Row[]): number {
@@ -37,21 +52,23 @@ function findEndIndex(rows: Row[]): number {
 function findStartIndex(rows: Row[]): number {
   const firstItemIndex = rows.findIndex(isPricedItem);
   const headerRows = firstItemIndex < 0 ? rows : rows.slice(0, firstItemIndex);
-  return (
-    headerRows.findLastIndex(
-      (row) => row.kind === 'member' || (row.amount === null && STREET.test(row.text)),
-    ) + 1
-  );
+  const memberIndex = headerRows.findLastIndex((row) => row.kind === 'member');
+  if (memberIndex >= 0) return memberIndex + 1;
+  return headerRows.findLastIndex((row) => row.amount === null && ADDRESS.test(row.text)) + 1;
 }
 
 /** A digital receipt wraps a long description onto the rows above and below its number. */
 function joinWrappedDescriptions(rows: Row[]): Row[] {
-  const getWrappedText = (row?: Row) =>
-    row?.kind === 'item' && row.numberText === '' && row.amount === null ? row.description : null;
   return rows.map((row, index) => {
     if (row.kind !== 'item' || row.numberText === '' || row.description !== null) return row;
-    const parts = [getWrappedText(rows[index - 1]), getWrappedText(rows[index + 1])];
-    return { ...row, description: parts.filter(Boolean).join(' ') || null };
+    const neighbors = [rows[index - 1], rows[index + 1]].flatMap((neighbor) =>
+      neighbor?.amount === null && neighbor.numberText === '' ? neighbor : [],
+    );
+    if (neighbors.some((neighbor) => neighbor.kind === 'fee')) return { ...row, kind: 'fee' };
+    return {
+      ...row,
+      description: neighbors.flatMap((neighbor) => neighbor.description ?? []).join(' ') || null,
+    };
   });
 }
 
@@ -69,7 +86,8 @@ function findSubtotals(footerRows: Row[]): Cents[] {
 }
 
 /** Separates the purchases of one page from its header and footer. */
-export function splitSections(rows: Row[]): ReceiptSections {
+export function splitSections(pageRows: Row[]): ReceiptSections {
+  const rows = restoreSubtotalRow(pageRows);
   const endIndex = findEndIndex(rows);
   const startIndex = findStartIndex(rows.slice(0, endIndex));
   const bodyRows = rows.slice(startIndex, endIndex);

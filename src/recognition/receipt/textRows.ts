@@ -3,7 +3,7 @@ import type { Cents } from '@/utils/money';
 import { isMostlyLowerCase, normalizeText } from '../text/characters';
 
 import { alignAmounts, type LoneAmount } from './alignAmounts';
-import { isFlag, parseLoneAmount, parseRow, type Row } from './rows';
+import { createRow, isFlag, parseRow, type Row } from './rows';
 
 /**
  * Plain text lists some labels, then their amounts. These are the costs of taking a label from the block
@@ -46,7 +46,8 @@ function joinNumberColumns(rows: Row[]): Row[] {
     const labels = rows.slice(index + count, index + 2 * count);
     const isColumnPair = count > 0 && labels.length === count && labels.every(isLabelWithoutNumber);
     numbers.forEach((row, offset) => {
-      joinedRows.push(isColumnPair ? parseRow(`${row.text} ${labels[offset]?.text}`) : row);
+      const label = isColumnPair ? labels[offset] : undefined;
+      joinedRows.push(label ? createRow(`${row.text} ${label.text}`, label.amount) : row);
     });
     index += isColumnPair ? 2 * count : numbers.length;
   }
@@ -64,9 +65,8 @@ function splitBlocks(lines: Row[]): { rows: Row[]; blocks: Block[] } {
   let block: Block = { rowIndexes: [], amounts: [] };
   const blocks = [block];
   for (const line of lines) {
-    const amount = parseLoneAmount(line.text);
-    if (amount !== null) {
-      block.amounts.push({ amount, precedingRowIndex: rows.length - 1 });
+    if (line.amount !== null && isFlag(line.text)) {
+      block.amounts.push({ amount: line.amount, precedingRowIndex: rows.length - 1 });
       continue;
     }
     if (
@@ -104,7 +104,7 @@ export function readTextRows(text: string): Row[] {
   const lines = text
     .split(/[\r\n]+/)
     .map((line) => parseRow(normalizeText(line), isMostlyLowerCase(line)))
-    .filter((line) => !isFlag(line.text));
+    .filter((line) => line.amount !== null || !isFlag(line.text));
   const { rows, blocks } = splitBlocks(joinNumberColumns(lines));
   return alignAmounts(rows, locateAmounts(blocks));
 }

@@ -1,6 +1,6 @@
-import { getMedian } from '../collections';
+import { getMedian, getSum } from '../collections';
 import { getCenterY, getSlope, type TextBox } from '../layout/boxes';
-import { joinRows } from '../layout/joinBoxes';
+import { joinBoxes } from '../layout/joinBoxes';
 import { getLetterKey, restoreLetters } from '../text/characters';
 import { isSimilar } from '../text/similarity';
 
@@ -8,7 +8,8 @@ const MAX_LINE_COUNT = 4;
 /** Relative to the height of the description's other lines. */
 const MIN_LINE_HEIGHT = 0.72;
 const MAX_LINE_HEIGHT = 1.6;
-const MAX_LINE_DISTANCE = 2.8;
+const MAX_LINE_DISTANCE = 3.2;
+const MAX_COLUMN_GAP = 4.5;
 const MAX_INDENT = 2.5;
 const MAX_SLOPE = 0.15;
 
@@ -65,7 +66,7 @@ function findFirstLine(boxes: TextBox[], numberBox?: TextBox): TextBox | undefin
 function collectLines(boxes: TextBox[], firstLine: TextBox): TextBox[] {
   const lines = [firstLine];
   for (const box of boxes) {
-    const lineHeight = Math.min(...lines.map((line) => line.height));
+    const lineHeight = getSum(lines.map((line) => line.height)) / lines.length;
     if (lines.length < MAX_LINE_COUNT && isNextLine(box, lines.at(-1) ?? firstLine, lineHeight))
       lines.push(box);
   }
@@ -80,7 +81,7 @@ function getRowText(line: TextBox, boxes: TextBox[]): string {
       Math.abs(getCenterY(box) - getCenterY(line)) < line.height &&
       hasLineHeight(box, line.height),
   );
-  const row = joinRows([line, ...rightBoxes]).find(
+  const row = joinBoxes([line, ...rightBoxes], MAX_COLUMN_GAP).find(
     (box) => box.left === line.left && box.leftY === line.leftY,
   );
   // A savings tag prints its regular price beside the description.
@@ -98,10 +99,7 @@ export function findDescription(tagBoxes: TextBox[], numberBox?: TextBox): Descr
   );
   const firstLine = findFirstLine(boxes, numberBox);
   const lines = firstLine ? collectLines(boxes, firstLine) : [];
-  const text = lines
-    .filter((line) => !isPerPoundLabel(line))
-    .map((line) => getRowText(line, boxes))
-    .join(' ');
+  const text = lines.map((line) => getRowText(line, boxes)).join(' ');
   return {
     text: restoreLetters(text) || null,
     isPerPound: lines.some(isPerPoundLabel),

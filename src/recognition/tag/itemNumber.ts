@@ -13,19 +13,17 @@ export interface ItemNumberBox {
 /** The usual geometry of a tag, in heights of its price. */
 const USUAL_HEIGHT = 0.5;
 const MIN_HEIGHT = 0.25;
-const MAX_USUAL_DISTANCE_ABOVE = 3.5;
-const MAX_USUAL_DISTANCE_LEFT = 6.5;
+const MAX_USUAL_DISTANCE_ABOVE = 4;
+const MAX_USUAL_DISTANCE_LEFT = 7.5;
 
 function parseItemNumber(text: string): string | null {
   const numberText = text
-    // The barcode, its digits or the asterisk can share the number's box.
-    .replace(/^(\S{4,8}) (?:[|IL1!/]{4,}.*|\d ?\d{5,6} ?\d{5,6}.*|[X+])$/, '$1')
     .replace(/^[^\dA-Z#.$]+|[^\dA-Z%"']+$/g, '')
+    // The barcode, its digits or a handwritten note can share the number's box.
+    .replace(/^(\S{7,8}) .*|^(\S{4,6}) (?:.{7,}|[X+])$/, '$1$2')
     .replace(/ /g, '');
   const digits = parseDigits(numberText);
-  // A final letter after a short number is a unit, as in "907G".
-  const isSize = /^\d{1,4}(?:G|L|LBS?|OZ)$/.test(numberText);
-  return digits && !isSize && digits.length >= 2 && digits.length <= 8 ? digits : null;
+  return digits && digits.length >= 2 && digits.length <= 8 ? digits : null;
 }
 
 function hasDescriptionAt(box: TextBox, boxes: TextBox[], direction: 1 | -1): boolean {
@@ -34,7 +32,7 @@ function hasDescriptionAt(box: TextBox, boxes: TextBox[], direction: 1 | -1): bo
     const isAligned = Math.abs(other.left - box.left) < 2 * box.height;
     return (
       distance > 0.4 &&
-      distance < 1.8 &&
+      distance < 2 &&
       isAligned &&
       other.height > 0.4 * box.height &&
       isDescriptionText(other)
@@ -49,7 +47,7 @@ function getPositionScore(box: TextBox, priceBox: TextBox): number {
     Math.min(1, box.height / priceBox.height / USUAL_HEIGHT) -
     0.3 * Math.max(0, distanceAbove - MAX_USUAL_DISTANCE_ABOVE) -
     0.3 * Math.max(0, distanceLeft - MAX_USUAL_DISTANCE_LEFT) -
-    (getCenterX(box) > getCenterX(priceBox) ? 0.8 : 0)
+    (box.left > priceBox.left ? 0.8 : 0)
   );
 }
 

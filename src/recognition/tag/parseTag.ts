@@ -1,7 +1,7 @@
 import type { RecognizedPage } from '@/platform/types';
 import { toAmount } from '@/utils/money';
 
-import { getCenterX, getCenterY, getUprightBoxes, type TextBox } from '../layout/boxes';
+import { getCenterX, getCenterY, getCharacterWidth, getUprightBoxes, type TextBox } from '../layout/boxes';
 import { joinAdjacentBoxes } from '../layout/joinBoxes';
 import { isReceiptPhoto } from '../receipt/detectReceipt';
 import type { TagDraft } from '../types';
@@ -12,6 +12,8 @@ import { findPrice, findWasPrice, isAbovePrice, type PriceBox } from './price';
 
 /** Relative to the description. A smaller amount is a unit price or a regular price. */
 const MIN_PRICE_HEIGHT = 1.4;
+/** A character's usual height, relative to its width. */
+const CHARACTER_ASPECT_RATIO = 1.65;
 
 const EMPTY_DRAFT: TagDraft = {
   itemNumber: null,
@@ -22,6 +24,11 @@ const EMPTY_DRAFT: TagDraft = {
   isPerPound: false,
   isReceipt: false,
 };
+
+/** Recognizers pad a box's height by different amounts, so the character width also counts toward it. */
+function normalizeHeight(box: TextBox): TextBox {
+  return { ...box, height: Math.sqrt(box.height * CHARACTER_ASPECT_RATIO * getCharacterWidth(box)) };
+}
 
 /** Whether an isolated asterisk is level with the item number and above the price's right end. */
 function hasCornerAsterisk(boxes: TextBox[], numberBox: TextBox, priceBox?: TextBox): boolean {
@@ -38,7 +45,8 @@ function hasCornerAsterisk(boxes: TextBox[], numberBox: TextBox, priceBox?: Text
 /** Reads the tag that holds price, or the most prominent tag when there is no price. */
 function readTag(boxes: TextBox[], price?: PriceBox): TagDraft | null {
   const number = findItemNumber(boxes, price?.box);
-  if (!price && !number) return null;
+  // The price is taller than any item number. Otherwise it was not read, and this is a lesser amount.
+  if (!number && (!price || (findItemNumber(boxes)?.box.height ?? 0) > price.box.height)) return null;
   const tagBoxes = boxes.filter(
     (box) =>
       (!price || isAbovePrice(box, price.box)) &&
@@ -63,7 +71,7 @@ function readTag(boxes: TextBox[], price?: PriceBox): TagDraft | null {
 /** Parses the photo of a shelf tag. Of several tags, it reads the one with the tallest, most central price. */
 export function parseTag(page: RecognizedPage): TagDraft {
   if (isReceiptPhoto(page)) return { ...EMPTY_DRAFT, isReceipt: true };
-  const boxes = joinAdjacentBoxes(getUprightBoxes(page));
+  const boxes = joinAdjacentBoxes(getUprightBoxes(page)).map(normalizeHeight);
   const price = findPrice(boxes, Math.hypot(page.width, page.height) / 2);
   return readTag(boxes, price) ?? readTag(boxes) ?? { ...EMPTY_DRAFT };
 }

@@ -15,8 +15,10 @@ export interface PriceBox {
 const OFF_CENTER_PENALTY = 0.5;
 
 // A unit price or a label can precede the price in the same box.
+const PRICE_PREFIX = '(?:^|[A-Z]{3} |[.,]\\d{2,3} )\\W{0,2}';
+const PRICE_SUFFIX = '(?:\\W{0,2}| ?/?(?:LB|EA)\\.?)$';
 const PRICE = new RegExp(
-  `(?:^|[^\\d.,] |\\d{2} )\\W{0,2}((?:\\d[, ])?${DIGIT}{1,4}) ?[.,:·'-] ?(${DIGIT} ?${DIGIT})(?:\\W{0,2}| ?/?(?:LB|EA)\\.?)$`,
+  `${PRICE_PREFIX}((?:\\d,)?(?:${DIGIT} ?){1,4})[.,:·'-]{1,2} ?(${DIGIT} ?${DIGIT})${PRICE_SUFFIX}`,
 );
 const PRICE_WITHOUT_POINT = /^\$?(\d{1,4}) ?(\d9|97|88|00)$/;
 const SAVINGS_LABEL = /SAVING|REBATE|INSTANT|AT ?REGIST/;
@@ -43,7 +45,7 @@ function readDamagedPrice(box: TextBox, boxes: TextBox[]): PriceBox | null {
 export function isAbovePrice(box: TextBox, priceBox: TextBox): boolean {
   const distanceAbove = (getCenterY(priceBox) - getCenterY(box)) / priceBox.height;
   const distanceLeft = (priceBox.right - box.left) / priceBox.height;
-  return distanceAbove > 0.4 && distanceAbove < 6 && distanceLeft > -0.3 && distanceLeft < 9.5;
+  return distanceAbove > 0.4 && distanceAbove < 6 && distanceLeft > -0.3 && distanceLeft < 10.5;
 }
 
 /** The tallest, most central price. pageRadius is the distance from the photo's center to a corner. */

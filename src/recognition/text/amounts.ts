@@ -5,19 +5,18 @@ import { DIGIT, restoreDigits } from './characters';
 const SEPARATOR = ' ?[.,·] ?';
 const MINUS = '[-~=_]';
 // A tax code can be misread as a digit, and a digital receipt's is one. L, M and O would match "1.75L".
-const TAX_CODE = `(?:[A-HNPRXY]{1,2}|\\d| [A-Z\\d]{1,2})`;
+const TAX_CODE = '(?:[A-HNPRXY][^ ]?|\\d| [^ ]{1,2})';
 const SUFFIX = `( ?${MINUS})? ?${TAX_CODE}?[ .,:;'"*|]*$`;
-const DOLLARS = `(?:\\d[,.]${DIGIT}{3}|${DIGIT}{1,4})`;
+const DOLLARS = `(?:\\d\\d?[,.]${DIGIT}{3}|${DIGIT}{1,5})`;
 
 const SEPARATE_AMOUNT = new RegExp(
   `(?:^| )(-)?(?:\\$ ?)?(-)?(${DOLLARS}?)${SEPARATOR}(${DIGIT}{2})${SUFFIX}`,
 );
-const ATTACHED_AMOUNT = new RegExp(`([^\\d.,])(\\d{1,4})[.,](\\d\\d)${SUFFIX}`);
+const ATTACHED_AMOUNT = new RegExp(`([^\\d.,])(\\d{1,4})[.,] ?(\\d\\d)${SUFFIX}`);
 // Without its decimal point an amount resembles an item number, so it needs a space, a colon or a suffix.
 const AMOUNT_WITHOUT_POINT = /^(\d{1,3})(?:[ :](\d\d)|(\d[079])(?=-| [AEHNY]$))(-)? ?[A-HNY]?$/;
 
-export interface TrailingAmount {
-  /** The text before the amount. */
+export interface LabeledAmount {
   label: string;
   /** Negative when printed with a leading or trailing minus sign. */
   amount: Cents;
@@ -28,17 +27,20 @@ function toSignedCents(dollars = '', cents = '', minusSign?: string): Cents {
   return minusSign && magnitude > 0 ? -magnitude : magnitude;
 }
 
-function matchSeparateAmount(text: string): TrailingAmount | null {
+function matchSeparateAmount(text: string): LabeledAmount | null {
   const match = SEPARATE_AMOUNT.exec(text);
   if (!match) return null;
   const [, outerMinus, innerMinus, dollars = '', cents = '', trailingMinus] = match;
-  // "LB.SO" and "3LB, 12" are words.
-  if (!/\d.*\d/.test(dollars + cents) || /[A-Z]{2}/.test(dollars)) return null;
+  // "B.OO", "1.OZ" and "3LB, 12" are words.
+  if (!/\d/.test(dollars + cents) || /[A-Z]{2}[.,] |OZ|LB\b(?![.,])/.test(match[0])) return null;
+  const label = text.slice(0, match.index);
+  // In "/ 61002.00-" the digits start with a savings reference.
+  if (label.endsWith('/') && dollars.length > 2) return null;
   const amount = toSignedCents(dollars, cents, outerMinus ?? innerMinus ?? trailingMinus);
-  return { label: text.slice(0, match.index), amount };
+  return { label, amount };
 }
 
-function matchAttachedAmount(text: string): TrailingAmount | null {
+function matchAttachedAmount(text: string): LabeledAmount | null {
   const match = ATTACHED_AMOUNT.exec(text);
   return (
     match && {
@@ -48,14 +50,26 @@ function matchAttachedAmount(text: string): TrailingAmount | null {
   );
 }
 
-function matchAmountWithoutPoint(text: string): TrailingAmount | null {
+function matchAmountWithoutPoint(text: string): LabeledAmount | null {
   const match = AMOUNT_WITHOUT_POINT.exec(text);
   return match && { label: '', amount: toSignedCents(match[1], match[2] ?? match[3], match[4]) };
 }
 
 /** Splits normalized text such as "BATH TOWEL 12,97 A" into its label and final amount. */
-export function splitTrailingAmount(text: string): TrailingAmount | null {
+export function splitTrailingAmount(text: string): LabeledAmount | null {
   return matchSeparateAmount(text) ?? matchAttachedAmount(text) ?? matchAmountWithoutPoint(text);
+}
+
+/** Splits text whose amount is listed first, such as "8.49 1200345 ORG OAT BAR". */
+export function splitLeadingAmount(text: string): LabeledAmount | null {
+  const match = /^(\d{1,4})[.,](\d\d)(-)? ?[A-HNY]? (.*\d{3}.*)$/.exec(text);
+  return match && { label: match[4] ?? '', amount: toSignedCents(match[1], match[2], match[3]) };
+}
+
+/** Splits "CAGE EGGS 749" or "CAGE EGGS 7:49". A description can end in such digits too. */
+export function splitDamagedAmount(text: string): LabeledAmount | null {
+  const match = /^(.*?\S) (\d{1,3})[ :;'-]?(\d9|97|\d0(?=-))(-)? ?[A-HNY]?$/.exec(text);
+  return match && { label: match[1] ?? '', amount: toSignedCents(match[2], match[3], match[4]) };
 }
 
 /** Whether a shelf price can end in these cents. Any other amount is a package's weight times a unit price. */

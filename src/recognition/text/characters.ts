@@ -47,9 +47,11 @@ export function getLetterKey(text: string): string {
 
 /** Replaces a zero that stands for the letter O: "0RG BEY0ND 32 0Z" becomes "ORG BEYOND 32 OZ". */
 export function restoreLetters(description: string): string {
-  return description.replace(/[A-Z\d.]+/g, (word) =>
-    /[A-Z]/.test(word) && !/[1-9.]/.test(word) ? word.replace(/0/g, 'O') : word,
-  );
+  return description
+    .replace(/(\d)0Z\b/g, '$1OZ')
+    .replace(/[A-Z\d.]+/g, (word) =>
+      /[A-Z]/.test(word) && !/[1-9.]/.test(word) ? word.replace(/0/g, 'O') : word,
+    );
 }
 
 export function countMatches(text: string, globalPattern: RegExp): number {
@@ -61,8 +63,9 @@ export function isMostlyLowerCase(rawText: string): boolean {
   return lowerCaseCount > 2 && lowerCaseCount > countMatches(rawText, /[A-Z]/g);
 }
 
-/** A whole token as digits, or null when it has other characters or more letters than digits. */
+/** A whole token as digits. Null for a size such as "10LB", other characters, or more letters than digits. */
 export function parseDigits(token: string): string | null {
   const digits = restoreDigits(token);
-  return /^\d+$/.test(digits) && countMatches(token, /\d/g) * 2 > token.length ? digits : null;
+  const isSize = /\d(?:LBS?|OZ|DZ)$|^\d{1,3}GB?$|^\d\d?L$/.test(token);
+  return /^\d+$/.test(digits) && !isSize && countMatches(token, /\d/g) * 2 >= token.length ? digits : null;
 }

@@ -1,0 +1,362 @@
+import {
+  createPage,
+  createReceiptPage,
+  formatReceiptRow,
+  RECEIPT_ROW_PITCH,
+  type TextPlacement,
+  transformPage,
+} from '../../../dev/testing/recognizedPages';
+import type { ReceiptDraft } from '../types';
+
+import { parseReceipt } from './parseReceipt';
+
+function parseRows(...rows: string[]) {
+  return parseReceipt([rows.join('\n')]);
+}
+
+function getLines(draft: ReceiptDraft) {
+  return draft.lines.map((line) => [line.itemNumber, line.paidPrice, line.quantity]);
+}
+
+describe('item number', () => {
+  test.each([
+    '12O0845 OAT BAR',
+    '1200B45 OAT BAR',
+    '1200В45 OAT BAR',
+    'l200845 OAT BAR',
+    '120084S OAT BAR',
+    'E1200845 OAT BAR',
+    'EEEE 1200845 OAT BAR',
+    'Е 1200845 OAT BAR',
+    '6 1200845 OAT BAR',
+    '1200845OAT BAR',
+    '12008450RG OAT BAR',
+    '120 0845 OAT BAR',
+    '12008 45 ORG OAT BAR',
+    '1200|845 OAT BAR',
+  ])('reads "%s"', (label) => {
+    expect(getLines(parseRows(`${label} 8.49`))).toEqual([['1200845', '8.49', 1]]);
+  });
+
+  test.each(['12#0845 OAT BAR', '12000845 OAT BAR', '61003LB SLAW'])('is null for "%s"', (label) => {
+    expect(getLines(parseRows(`${label} 8.49`))).toEqual([[null, '8.49', 1]]);
+  });
+
+  test.each(['Y200845 OAT BAR', '200845 OAT BAR', 'OAT BAR', '120084 5 OAT BAR'])(
+    'comes from the savings reference for "%s"',
+    (label) => {
+      expect(getLines(parseRows(`${label} 8.49`, '0000123456 /1200845 2.00-'))).toEqual([
+        ['1200845', '6.49', 1],
+      ]);
+    },
+  );
+
+  test('comes from a repeated line', () => {
+    expect(getLines(parseRows('12#0845 OAT BAR 8.49', '1200845 OAT BAR 8.49'))).toEqual([
+      ['1200845', '8.49', 2],
+    ]);
+  });
+
+  test('stays distinct from a similar number with the same description', () => {
+    expect(parseRows('1200845 WOOL SOCKS 8.49', '1200846 WOOL SOCKS 8.49').lines).toHaveLength(2);
+  });
+});
+
+test('restores the letter O in a description', () => {
+  expect(parseRows('6100 0RG T0MAT0 20 CT 8.49').lines[0].description).toBe('ORG TOMATO 20 CT');
+});
+
+describe('savings reference', () => {
+  test.each([
+    '0000123456 /12O0845',
+    '0000123456 /1200B45',
+    'OOOO123456 / 1200845',
+    '0000123456/1200845',
+    '0000123456 /120 0845',
+    '00001 23456 /1200845',
+    '0000123456 71200845',
+    '000012345671200845',
+    '0000123456 1200845',
+    '0000123456 /1200345',
+    '0000123456 /12008845',
+    'EEEE 0000123456 /1200845',
+    '123456 #1200845',
+    '/1200845',
+    '2012345 TPD71200845',
+    '2012345TPD/1200845',
+  ])('resolves "%s" past another item', (label) => {
+    const draft = parseRows('1200845 OAT BAR 8.49', '6100 SLAW 2.99', `${label} 2.00-`);
+
+    expect(getLines(draft)).toEqual([
+      ['1200845', '6.49', 1],
+      ['6100', '2.99', 1],
+    ]);
+  });
+});
+
+describe('amounts', () => {
+  test.each([
+    'OAT BAR 18,09',
+    'OAT BAR 18. 09',
+    'OAT BAR 18 .09',
+    'OAT BAR 18.O9',
+    'OAT BAR 1B.09',
+    'OAT BAR l8.09',
+    'OAT BAR 18.09 А',
+    'OAT BAR 18.09Е',
+    'OAT BAR 18.09 EF',
+    'OAT BAR 18.09 3',
+    'OAT BAR 18.093',
+    'OAT BAR 18.09-A',
+    'OAT BAR18.09A',
+    'OAT BAR $18.09',
+    'OAT BAR 1809 A',
+    'OAT BAR 18:09',
+  ])('reads the price in "%s"', (text) => {
+    expect(getLines(parseRows('6100 SLAW 2.99', `1200845 ${text}`))[1]).toEqual(['1200845', '18.09', 1]);
+  });
+
+  test('reads a thousands separator', () => {
+    expect(parseRows('1200845 OLED TV 1,299.99 A').lines[0].paidPrice).toBe('1299.99');
+  });
+
+  test.each([
+    ' 8,00-',
+    ' 8. 00-A',
+    ' 8.OO-',
+    ' B.00-',
+    ' 8.00-А',
+    ' 8.00 -A',
+    ' 8.00—',
+    ' -8.00',
+    ' 8.00 A',
+    ' 800-A',
+    '8.00-',
+  ])('reads the savings in "/1200845%s"', (text) => {
+    expect(getLines(parseRows('1200845 OAT BAR 18.09', `0000123456 /1200845${text}`))).toEqual([
+      ['1200845', '10.09', 1],
+    ]);
+  });
+
+  test.each([
+    '2 @ 4,99',
+    '2@4.99',
+    '2 @ 4. 99',
+    'Z @ 4.99',
+    '2 e 4.99',
+    '2 8 4.99',
+    '2 4.99',
+    '24.99',
+    '204.99',
+    '2 @',
+    '7 @ 4.99',
+  ])('reads the quantity in "%s"', (row) => {
+    expect(getLines(parseRows('6100 SLAW 2.99', row, '800123 EGGS 9.98'))[1]).toEqual(['800123', '4.99', 2]);
+  });
+
+  test.each([
+    'SUBTOTAL 18,08',
+    'SUBTOTAL 1B.O8',
+    'SUBTOTAL18. 08',
+    'SU8T0TAL 18.08',
+    'SUB TOTAL 18.08',
+    '#?!% 18.08',
+  ])('reads the subtotal in "%s"', (row) => {
+    const draft = parseRows('6100 SLAW 2.99', '1200845 OAT BAR 15.09', row);
+
+    expect(draft).toMatchObject({ subtotal: '18.08', lines: [{}, {}] });
+  });
+});
+
+describe('evidence', () => {
+  test('an unread amount comes from a repeated line', () => {
+    expect(getLines(parseRows('6100 SLAW 2.99', '6100 SLAW'))).toEqual([['6100', '2.99', 2]]);
+  });
+
+  test('an unread amount does not come from another weighed package', () => {
+    expect(parseRows('30500 BEEF 24.45', '30500 BEEF').lines[1].paidPrice).toBeNull();
+  });
+
+  test('an unread amount comes from the quantity row', () => {
+    expect(getLines(parseRows('2 @ 4.99', '800123 EGGS'))).toEqual([['800123', '4.99', 2]]);
+  });
+
+  test('an unread amount comes from the subtotal', () => {
+    expect(parseRows('6100 SLAW 2.99', '700456 TOWEL', 'SUBTOTAL 15.96').lines[1].paidPrice).toBe('12.97');
+  });
+
+  test('an unread amount stays null when the difference is no shelf price', () => {
+    expect(parseRows('6100 SLAW 2.99', '700456 TOWEL', 'SUBTOTAL 20.97').lines[1].paidPrice).toBeNull();
+  });
+
+  test('the subtotal corrects a misread digit in a repeated line', () => {
+    expect(getLines(parseRows('6100 SLAW 3.99', '6100 SLAW 8.99', 'SUBTOTAL 17.98'))).toEqual([
+      ['6100', '8.99', 2],
+    ]);
+  });
+
+  test('the subtotal corrects misread cents', () => {
+    expect(parseRows('6100 SLAW 2.98', '700456 TOWEL 12.97', 'SUBTOTAL 15.96').lines[0].paidPrice).toBe(
+      '2.99',
+    );
+  });
+
+  test('the subtotal corrects nothing when several lines could be wrong', () => {
+    const draft = parseRows('6100 SLAW 2.99', '700456 TOWEL 12.97', 'SUBTOTAL 16.96');
+
+    expect(draft.lines.map((line) => line.paidPrice)).toEqual(['2.99', '12.97']);
+  });
+
+  test('the total and the tax correct a misread subtotal', () => {
+    expect(parseRows('6100 SLAW 2.99', 'SUBTOTAL 7.99', 'TAX 0.20', '**** TOTAL 3.19').subtotal).toBe('2.99');
+  });
+});
+
+describe('columns', () => {
+  const EXPECTED = [
+    ['1200845', '6.49', 1],
+    ['700456', '12.97', 1],
+    ['6100', '2.99', 1],
+  ];
+  const ROWS = [
+    formatReceiptRow('1200845', 'OAT BAR', '8.49  '),
+    formatReceiptRow('0000123456', '/1200845', '2.00- '),
+    formatReceiptRow('700456', 'TOWEL', '12.97 A'),
+    formatReceiptRow('6100', 'SLAW', '2.99  '),
+    formatReceiptRow('', 'SUBTOTAL', '22.45  '),
+  ];
+
+  test.each([
+    [
+      'after each label',
+      '1200845 OAT BAR|8.49|0000123456 /1200845|2.00-|700456 TOWEL|12.97 A|6100 SLAW|2.99',
+    ],
+    [
+      'before each label',
+      '8.49|1200845 OAT BAR|2.00-|0000123456 /1200845|12.97 A|700456 TOWEL|2.99|6100 SLAW',
+    ],
+    [
+      'before a label on its row',
+      '8.49 1200845 OAT BAR|2.00- 0000123456 /1200845|12.97 A 700456 TOWEL|6100 SLAW 2.99',
+    ],
+    [
+      'after all labels',
+      'EEEE|1200845 OAT BAR|0000123456 /1200845|700456 TOWEL|6100 SLAW|SUBTOTAL|TAX|8.49|2.00-|12.97 A|2.99|22.45',
+    ],
+    [
+      'in uneven blocks',
+      '1200845 OAT BAR|8.49|2.00-|0000123456 /1200845|700456 TOWEL|6100 SLAW|12.97 A|2.99',
+    ],
+    [
+      'after separate numbers and descriptions',
+      '1200845|0000123456|700456|6100|OAT BAR|/1200845|TOWEL|SLAW|8.49|2.00-|12.97 A|2.99',
+    ],
+  ])('reads text that lists amounts %s', (_, text) => {
+    expect(getLines(parseRows(...text.split('|')))).toEqual(EXPECTED);
+  });
+
+  test.each([-0.9, -0.6, 0.6, 0.9])('aligns an amount column that is shifted by %s rows', (rowCount) => {
+    const page = transformPage(createReceiptPage(ROWS), ([x, y]) => [
+      x,
+      x > 560 ? y + rowCount * RECEIPT_ROW_PITCH : y,
+    ]);
+
+    expect(getLines(parseReceipt([page]))).toEqual(EXPECTED);
+  });
+
+  test.each([-2, 2])('aligns paper that curls by %s rows', (rowCount) => {
+    const page = transformPage(createReceiptPage(ROWS), ([x, y]) => [
+      x,
+      y + rowCount * RECEIPT_ROW_PITCH * (x / 800) ** 3,
+    ]);
+
+    expect(getLines(parseReceipt([page]))).toEqual(EXPECTED);
+  });
+
+  test('leaves the other amounts in place when one is lost', () => {
+    const page = createReceiptPage([formatReceiptRow('30500', 'BEEF', ''), ...ROWS.slice(0, 4)]);
+
+    expect(getLines(parseReceipt([page]))).toEqual([['30500', null, 1], ...EXPECTED]);
+  });
+
+  test('keeps an amount whose label is lost', () => {
+    const page = createReceiptPage([...ROWS.slice(0, 4), formatReceiptRow('', '', '5.99  ')]);
+
+    expect(getLines(parseReceipt([page]))).toEqual([...EXPECTED, [null, '5.99', 1]]);
+  });
+
+  test('ignores the E column as one vertical box', () => {
+    const page = createReceiptPage(ROWS);
+    page.lines.push({
+      text: 'EEEE',
+      corners: [
+        [10, 40],
+        [30, 40],
+        [30, 170],
+        [10, 170],
+      ],
+    });
+
+    expect(getLines(parseReceipt([page]))).toEqual(EXPECTED);
+  });
+
+  test('prefers the amount column to a size that ends a description', () => {
+    const page = createReceiptPage([formatReceiptRow('6100', 'GIN 1.75', '19.99 A')]);
+
+    expect(getLines(parseReceipt([page]))).toEqual([['6100', '19.99', 1]]);
+  });
+
+  test('joins the wrapped description of a digital receipt', () => {
+    const page = createPage([
+      ['WOOL HIKING', 300, 80, 30],
+      ['1200845', 100, 100, 30],
+      ['18.493', 650, 100, 30],
+      ['SOCKS', 300, 120, 30],
+    ]);
+
+    expect(parseReceipt([page]).lines).toMatchObject([
+      { itemNumber: '1200845', description: 'WOOL HIKING SOCKS', paidPrice: '18.49' },
+    ]);
+  });
+});
+
+describe('boxes', () => {
+  const LABEL: TextPlacement = ['1200845 OAT BAR', 100, 100, 30];
+  const AMOUNT: TextPlacement = ['18.49', 600, 100, 30];
+
+  test.each<[string, TextPlacement[]]>([
+    ['repeat a digit of the item number', [['1200845', 100, 100, 30], ['5 OAT BAR', 208, 100, 30], AMOUNT]],
+    ['repeat part of a digit', [['1200845', 100, 100, 30], ['3 OAT BAR', 208, 100, 30], AMOUNT]],
+    [
+      'split the item number',
+      [['120084', 100, 100, 30], ['5', 210, 100, 30], ['OAT BAR', 300, 100, 30], AMOUNT],
+    ],
+    ['repeat a digit of the amount', [LABEL, ['18', 600, 100, 30], ['8.49', 618, 100, 30]]],
+    ['split the dollars', [LABEL, ['1', 600, 100, 30], ['8.49', 619, 100, 30]]],
+    ['split off the cents', [LABEL, ['18.', 600, 100, 30], ['49', 660, 100, 30]]],
+  ])('joins boxes that %s', (_, placements) => {
+    expect(parseReceipt([createPage(placements)]).lines).toMatchObject([
+      { itemNumber: '1200845', description: 'OAT BAR', paidPrice: '18.49' },
+    ]);
+  });
+
+  test('joins boxes that repeat a digit of the savings reference', () => {
+    const savings: TextPlacement[] = [
+      ['0000123456 /1200', 46, 168, 30],
+      ['0845', 316, 168, 30],
+      ['2.00-', 618, 168, 30],
+    ];
+    const page = createPage([LABEL, AMOUNT, ['6100 SLAW', 154, 134, 30], ['2.99', 618, 134, 30], ...savings]);
+
+    expect(parseReceipt([page]).lines[0].paidPrice).toBe('16.49');
+  });
+
+  test('joins boxes that repeat a digit of the date', () => {
+    const page = createPage([
+      ['03/14/20', 100, 100, 30],
+      ['026 12:29', 226, 100, 30],
+    ]);
+
+    expect(parseReceipt([page]).purchaseDate).toBe('2026-03-14');
+  });
+});
