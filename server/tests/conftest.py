@@ -1,6 +1,7 @@
 """Each test run has its own PostgreSQL database, media directory and Redis key prefix."""
 
 import shutil
+import threading
 from contextlib import contextmanager
 from uuid import uuid4
 
@@ -44,6 +45,9 @@ def app(environment):
     app = create_app(environment)
     database.migrate(app)
     yield app
+    for thread in threading.enumerate():
+        if isinstance(thread, threading.Timer):
+            thread.join()
     with Redis.from_url(app.config["REDIS_URL"]) as redis:
         for key in redis.scan_iter(f"*{environment['REDIS_KEY_PREFIX']}*", count=1000):
             redis.delete(key)

@@ -37,6 +37,10 @@ class Blueprint(flask_smorest.Blueprint):
 
     ARGUMENTS_PARSER = ArgumentParser()
 
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        # Given a class, webargs would instantiate it for every request.
+        return super().arguments(schema(), **options)  # type: ignore[no-untyped-call]
+
     def route(self, rule: str, **options: Any) -> Callable[[View], Any]:
         register_view = super().route(rule, **options)  # type: ignore[no-untyped-call]
 

@@ -1,6 +1,8 @@
 """The Celery application. Declare a task with `@shared_task(name=...)` in a module's `tasks.py`."""
 
 from functools import partial
+from logging import Logger
+from threading import Timer
 from typing import Any
 
 from celery import Celery, Task
@@ -12,6 +14,31 @@ from tagdrop.shared.database import run_after_commit
 from tagdrop.shared.settings import REDIS_SOCKET_OPTIONS
 
 PROCESS_OBSERVATIONS_TASK = "observations.process"
+PUBLISH_DELAY_SECONDS = 0.1
+
+
+class TaskPublisher:
+    """Publishes tasks in the background, so that no request waits for Redis.
+
+    A task processes all pending work, so one message covers every write of the last delay.
+    """
+
+    def __init__(self, celery: "Celery[Any]", logger: Logger) -> None:
+        self.celery = celery
+        self.logger = logger
+        self.waiting_task_names: set[str] = set()
+
+    def enqueue(self, task_name: str) -> None:
+        if task_name not in self.waiting_task_names:
+            self.waiting_task_names.add(task_name)
+            Timer(PUBLISH_DELAY_SECONDS, self.publish, [task_name]).start()
+
+    def publish(self, task_name: str) -> None:
+        self.waiting_task_names.discard(task_name)
+        try:
+            self.celery.send_task(task_name, ignore_result=True)
+        except (OperationalError, RedisError) as error:
+            self.logger.warning("Could not enqueue %s: %s", task_name, error)
 
 
 def init_celery(app: Flask) -> None:
@@ -26,7 +53,7 @@ def init_celery(app: Flask) -> None:
         broker_transport_options={
             **REDIS_SOCKET_OPTIONS,
             "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
-            # Together with task_publish_retry, this bounds a request's wait when Redis hangs.
+            # Together with task_publish_retry, this bounds a publication's wait when Redis hangs.
             "max_retries": 0,
         },
         task_publish_retry=False,
@@ -38,15 +65,9 @@ def init_celery(app: Flask) -> None:
     )
     celery.set_default()
     app.extensions["celery"] = celery
-
-
-def enqueue_task(task_name: str) -> None:
-    """Start a scheduled task early. If Redis is down, its next scheduled run does the work."""
-    try:
-        current_app.extensions["celery"].send_task(task_name, ignore_result=True)
-    except (OperationalError, RedisError) as error:
-        current_app.logger.warning("Could not enqueue %s: %s", task_name, error)
+    app.extensions["task_publisher"] = TaskPublisher(celery, app.logger)
 
 
 def enqueue_after_commit(task_name: str) -> None:
-    run_after_commit(partial(enqueue_task, task_name))
+    """Start a scheduled task early. If Redis is down, its next scheduled run does the work."""
+    run_after_commit(partial(current_app.extensions["task_publisher"].enqueue, task_name))

@@ -1,53 +1,66 @@
 """A shopper's sighting of a clearance price: a post, or a confirmation of an existing deal."""
 
 from datetime import datetime
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import bindparam, select
 
 from tagdrop.modules.deals import service as deals
 from tagdrop.modules.deals.models import DealStatus
 from tagdrop.modules.media.models import PhotoPurpose
 from tagdrop.modules.media.service import attach_photo, validate_photo
-from tagdrop.modules.observations.items import infer_was_price
+from tagdrop.modules.observations.items import INFERRED_WAS_PRICE
 from tagdrop.modules.observations.service import record_deal_observation
-from tagdrop.modules.warehouses.service import get_time_zone
-from tagdrop.shared.database import Row
+from tagdrop.modules.warehouses.models import Warehouse
+from tagdrop.modules.warehouses.service import UNKNOWN_WAREHOUSE_MESSAGE, get_time_zone
+from tagdrop.shared.database import Row, execute
+from tagdrop.shared.errors import InvalidFieldsError
 from tagdrop.shared.jobs import PROCESS_OBSERVATIONS_TASK, enqueue_after_commit
+
+SELECT_POST_CONTEXT = select(
+    Warehouse.time_zone,
+    deals.DUPLICATE_ID.label("duplicate_id"),
+    INFERRED_WAS_PRICE.label("was_price"),
+).where(Warehouse.id == bindparam("warehouse_id"))
 
 
 def publish_deal(device_id: UUID, post: dict[str, Any]) -> tuple[Row, bool]:
     """Return the new deal and True, or the deal that `post` duplicates and False."""
-    warehouse_id, item_number, price = post["warehouse_id"], post["item_number"], post["price"]
     captured_at = deals.clamp_capture_time(post.get("captured_at"))
-    time_zone = get_time_zone(warehouse_id)
+    tag = {name: post[name] for name in ("warehouse_id", "item_number", "price")}
 
-    deals.lock_item(warehouse_id, item_number)
-    duplicate_id = deals.find_duplicate_id(warehouse_id, item_number, price, captured_at)
-    if duplicate_id:
+    deals.lock_item(post["warehouse_id"], post["item_number"])
+    context = execute(SELECT_POST_CONTEXT, {**tag, "captured_at": captured_at}).first()
+    if context is None:
+        raise InvalidFieldsError({"warehouseId": [UNKNOWN_WAREHOUSE_MESSAGE]})
+    if context.duplicate_id:
         validate_photo(device_id, post["photo_url"], PhotoPurpose.DEAL, "photoUrl")
-        deals.extend_deal(duplicate_id, captured_at)
-    deal_id = duplicate_id or create_deal(device_id, post, captured_at)
+        deals.extend_deal(context.duplicate_id, captured_at)
+        deal = deals.get_deal(context.duplicate_id, device_id)
+    else:
+        deal = create_deal(device_id, post, captured_at, context.was_price)
 
     record_deal_observation(
-        deal_id=deal_id,
+        **tag,
+        deal_id=UUID(deal["id"]),
         device_id=device_id,
-        warehouse_id=warehouse_id,
-        item_number=item_number,
-        price=price,
         observed_at=captured_at,
-        observed_on=captured_at.astimezone(time_zone).date(),
+        observed_on=captured_at.astimezone(ZoneInfo(context.time_zone)).date(),
     )
     enqueue_after_commit(PROCESS_OBSERVATIONS_TASK)
-    return deals.get_deal(deal_id, device_id), duplicate_id is None
+    return deal, context.duplicate_id is None
 
 
-def create_deal(device_id: UUID, post: dict[str, Any], captured_at: datetime) -> UUID:
+def create_deal(
+    device_id: UUID, post: dict[str, Any], captured_at: datetime, inferred_was_price: Decimal | None
+) -> Row:
     photo = attach_photo(device_id, post["photo_url"], PhotoPurpose.DEAL, "photoUrl")
     values = {name: post[name] for name in post.keys() - {"photo_url", "captured_at"}}
     if values.get("was_price") is None:
-        values["was_price"] = infer_was_price(
-            post["warehouse_id"], post["item_number"], post["price"]
-        )
+        values["was_price"] = inferred_was_price
     values.update(photo_id=photo.id, blur_hash=photo.blur_hash, posted_by=device_id)
     return deals.insert_deal(values, captured_at)
 

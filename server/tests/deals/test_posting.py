@@ -7,7 +7,14 @@ from sqlalchemy import select
 from tagdrop.modules.deals.models import Deal, DealAnnouncement
 from tagdrop.modules.observations.models import PriceObservation
 from tagdrop.shared.database import db
-from tests.support.client import get_deal_count, list_feed_values, post_deal, upload_photo
+from tests.support.client import (
+    build_key_header,
+    build_post,
+    get_deal_count,
+    list_feed_values,
+    post_deal,
+    upload_photo,
+)
 from tests.support.database import count_rows
 from tests.support.factories import DealFactory, WarehouseFactory, get_past_time
 
@@ -154,3 +161,12 @@ def test_upload_past_the_deal_lifetime_is_sold_out_and_not_announced(client, war
 
     assert response.json["status"] == "sold_out"
     assert count_rows(DealAnnouncement) == 0
+
+
+def test_post_takes_nine_statements(client, warehouse, record_queries):
+    post = build_post(client, warehouse)
+
+    with record_queries() as statements:
+        client.post("/deals", json=post, headers=build_key_header())
+
+    assert len(statements) <= 9

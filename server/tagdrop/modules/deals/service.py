@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tagdrop.modules.deals.models import Deal, DealAnnouncement, DealConfirmation, DealStatus
 from tagdrop.modules.deals.queries import has_status, select_deal_fields
-from tagdrop.shared.database import Row, execute, fetch_rows
+from tagdrop.shared.database import Row, build_literal, execute, fetch_rows
 from tagdrop.shared.errors import ApiError, NotFoundError
 from tagdrop.shared.jobs import PROCESS_OBSERVATIONS_TASK, enqueue_after_commit
 
@@ -24,22 +24,24 @@ LOCK_ITEM = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("item_key", type_=Text), 0))
 )
 SELECT_DEAL = select(*select_deal_fields()).where(IS_REQUESTED_DEAL)
-SELECT_DUPLICATE_ID = (
+DUPLICATE_ID = (
     select(Deal.id)
     .where(
         Deal.warehouse_id == bindparam("warehouse_id"),
         Deal.item_number == bindparam("item_number"),
         Deal.price == bindparam("price"),
-        Deal.last_confirmed_at >= bindparam("window_start"),
+        Deal.last_confirmed_at >= CAPTURED_AT - DUPLICATE_WINDOW,
         has_status(DealStatus.ACTIVE),
     )
     .order_by(Deal.last_confirmed_at.desc())
-    .limit(1)
+    .limit(build_literal(1))
+    .scalar_subquery()
 )
 INSERT_DEAL = insert(Deal).returning(Deal.id)
 ANNOUNCE_LISTED_DEAL = insert(DealAnnouncement).from_select(
     ["deal_id"], select(Deal.id).where(IS_REQUESTED_DEAL, Deal.is_listed)
 )
+ANNOUNCE_AND_SELECT_DEAL = SELECT_DEAL.add_cte(ANNOUNCE_LISTED_DEAL.cte())
 EXTEND_DEAL = (
     update(Deal)
     .where(IS_REQUESTED_DEAL, Deal.last_confirmed_at < CAPTURED_AT)
@@ -95,22 +97,10 @@ def get_deal(deal_id: UUID, device_id: UUID) -> Row:
     return deal
 
 
-def find_duplicate_id(
-    warehouse_id: UUID, item_number: str, price: Decimal, captured_at: datetime
-) -> UUID | None:
-    parameters = {
-        "warehouse_id": warehouse_id,
-        "item_number": item_number,
-        "price": price,
-        "window_start": captured_at - DUPLICATE_WINDOW,
-    }
-    return execute(SELECT_DUPLICATE_ID, parameters).scalar()
-
-
-def insert_deal(values: dict[str, Any], captured_at: datetime) -> UUID:
+def insert_deal(values: dict[str, Any], captured_at: datetime) -> Row:
     """Insert a deal, and queue its announcement unless it is already superseded or expired."""
     is_expired = captured_at <= datetime.now(UTC) - DEAL_LIFETIME
-    deal_id: UUID = execute(
+    deal_id = execute(
         INSERT_DEAL,
         {
             **values,
@@ -119,8 +109,9 @@ def insert_deal(values: dict[str, Any], captured_at: datetime) -> UUID:
             "status": DealStatus.SOLD_OUT if is_expired else DealStatus.ACTIVE,
         },
     ).scalar_one()
-    execute(ANNOUNCE_LISTED_DEAL, {"deal_id": deal_id})
-    return deal_id
+    parameters = {"deal_id": deal_id, "device_id": values["posted_by"]}
+    (deal,) = fetch_rows(ANNOUNCE_AND_SELECT_DEAL, parameters)
+    return deal
 
 
 def extend_deal(deal_id: UUID, captured_at: datetime) -> None:

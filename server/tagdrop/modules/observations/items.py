@@ -13,7 +13,7 @@ from tagdrop.modules.deals.queries import has_status
 from tagdrop.modules.observations.models import PriceObservation
 from tagdrop.modules.observations.schemas import ItemSchema
 from tagdrop.modules.observations.service import is_visible
-from tagdrop.shared.database import Row, build_literal, execute, fetch_rows
+from tagdrop.shared.database import Row, build_literal, fetch_rows
 from tagdrop.shared.serialization import select_fields
 
 REGULAR_PRICE_MAX_AGE = timedelta(days=180)
@@ -51,13 +51,13 @@ IS_HIGHER_REGULAR_PRICE = (
     & (PriceObservation.price > PRICE)
     & (PriceObservation.observed_at >= func.now() - REGULAR_PRICE_MAX_AGE)
 )
-WAS_PRICE = func.coalesce(
+# The latest higher regular price, here or else anywhere, or failing that a previous deal's price.
+INFERRED_WAS_PRICE = func.coalesce(
     select_latest_price(IS_HIGHER_REGULAR_PRICE, IS_OBSERVED_HERE),
     select_latest_price(IS_HIGHER_REGULAR_PRICE),
     select_from_latest_deal(Deal.price, Deal.warehouse_id == WAREHOUSE_ID, Deal.price > PRICE),
 )
 
-SELECT_WAS_PRICE = select(WAS_PRICE)
 SELECT_ITEM = select(
     *select_fields(
         ItemSchema,
@@ -66,15 +66,9 @@ SELECT_ITEM = select(
         description=select_from_latest_deal(Deal.description),
         category=select_from_latest_deal(Deal.category),
         last_price=select_latest_price(IS_OBSERVED_HERE, is_visible()),
-        was_price=WAS_PRICE,
+        was_price=INFERRED_WAS_PRICE,
     )
 )
-
-
-def infer_was_price(warehouse_id: UUID, item_number: str, price: Decimal) -> Decimal | None:
-    """Return the latest higher regular price, here or else anywhere, or a previous deal's price."""
-    parameters = {"warehouse_id": warehouse_id, "item_number": item_number, "price": price}
-    return execute(SELECT_WAS_PRICE, parameters).scalar()
 
 
 def describe_item(warehouse_id: UUID, item_number: str, price: Decimal) -> Row:

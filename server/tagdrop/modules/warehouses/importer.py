@@ -18,7 +18,7 @@ from tagdrop.modules.warehouses.postal_data import (
     load_postal_areas,
     store_postal_data,
 )
-from tagdrop.shared.database import execute
+from tagdrop.shared.database import db, execute
 from tagdrop.shared.fields import INVALID_CHARACTERS
 
 US_COUNTRY_NAMES = {"us", "usa", "united states", "united states of america", "pr", "gu", "vi"}
@@ -52,10 +52,9 @@ def import_warehouses(path: Path) -> ImportSummary:
     records, warnings = parse_rows(read_rows(path))
     statement = insert(Warehouse)
     updated_values = {name: statement.excluded[name] for name in WarehouseRecord._fields[1:]}
-    execute(
-        statement.values(
-            [record._asdict() for record in assign_names(records)]
-        ).on_conflict_do_update(index_elements=[Warehouse.number], set_=updated_values)
+    db.session.connection().execute(
+        statement.on_conflict_do_update(index_elements=[Warehouse.number], set_=updated_values),
+        [record._asdict() for record in assign_names(records)],
     )
     store_postal_data()
     return ImportSummary(len(records), warnings)
