@@ -10,7 +10,8 @@ export type ListSegment = 'shopping' | 'watch' | 'receipts';
 export type TabParamList = {
   Feed: undefined;
   Search: undefined;
-  Scan: { mode?: PhotoKind } | undefined;
+  /** With isAddingPhoto, the next receipt photo extends the stored draft. */
+  Scan: { mode?: PhotoKind; isAddingPhoto?: boolean } | undefined;
   Map: undefined;
   Lists: { segment?: ListSegment } | undefined;
 };

@@ -129,7 +129,7 @@ describe('filters', () => {
     await userEvent.press(screen.getByRole('checkbox', { name: 'Apparel' }));
 
     await waitFor(() =>
-      expect(platform.api.getRequests('GET /deals').at(-1).query.category).toContain('apparel'),
+      expect(platform.api.getRequests('GET /deals').at(-1).query.get('category')).toBe('apparel'),
     );
   });
 
