@@ -1,12 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import type { Alert, Deal, DeviceUser, Receipt, ShoppingItem, Warehouse, WatchItem } from '@/api/generated';
+import { addDays, getCalendarDate, type CalendarDate } from '@/utils/dates';
+
 import { SAMPLE_TIME_ZONE } from '../../dev/samples/data/warehouses';
 import { getPhotoPath } from '../../dev/samples/rendering/photoFiles';
 import { createTagScene, type SampleTag } from '../../dev/samples/scenes/tagScene';
 
-import type { Alert, Deal, DeviceUser, Receipt, ShoppingItem, Warehouse, WatchItem } from '@/api/generated';
-import { addDays, getCalendarDate, type CalendarDate } from '@/utils/dates';
 
 type WarehouseReference = Pick<Warehouse, 'id'>;
 

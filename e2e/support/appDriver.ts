@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { Warehouse } from '@/api/generated';
+
 import type { PreviewSettings } from '../../dev/fakes/settings';
 import { SAMPLE_DEVICE_ID } from '../../dev/samples/devices';
 
@@ -10,7 +12,6 @@ import { installSystemFont, LARGE_DISPLAY, setDisplay } from './display';
 import { Network } from './network';
 import type { ServerClient } from './serverClient';
 
-import type { Warehouse } from '@/api/generated';
 
 export interface OpenOptions extends PreviewSettings {
   /** Set as the device's home warehouse before the app starts. The device is then located there. */

@@ -1,10 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import type { Warehouse } from '@/api/generated';
+
 import type { ApiClient } from './apiClient';
 import { AppDriver } from './appDriver';
 import { ServerClient } from './serverClient';
 
-import type { Warehouse } from '@/api/generated';
 
 interface Fixtures {
   /** The device that `page` shows. */

@@ -1,5 +1,7 @@
 import type { QueryResultRow } from 'pg';
 
+import type { Warehouse } from '@/api/generated';
+
 import {
   SAMPLE_TIME_ZONE,
   SAMPLE_WAREHOUSES,
@@ -11,7 +13,6 @@ import { runServerCommand } from '../../dev/scripts/stack/programs';
 import { ApiClient } from './apiClient';
 import type { TestServer } from './stack/testServer';
 
-import type { Warehouse } from '@/api/generated';
 
 type WarehouseFields = Partial<Pick<Warehouse, 'name' | 'street' | 'city' | 'region' | 'lat' | 'lng'>>;
 
