@@ -8,7 +8,6 @@ import { SAMPLE_TIME_ZONE } from '../../dev/samples/data/warehouses';
 import { getPhotoPath } from '../../dev/samples/rendering/photoFiles';
 import { createTagScene, type SampleTag } from '../../dev/samples/scenes/tagScene';
 
-
 type WarehouseReference = Pick<Warehouse, 'id'>;
 
 interface DealFields extends Partial<

@@ -12,7 +12,6 @@ import { installSystemFont, LARGE_DISPLAY, setDisplay } from './display';
 import { Network } from './network';
 import type { ServerClient } from './serverClient';
 
-
 export interface OpenOptions extends PreviewSettings {
   /** Set as the device's home warehouse before the app starts. The device is then located there. */
   home?: Warehouse;

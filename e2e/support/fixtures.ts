@@ -6,7 +6,6 @@ import type { ApiClient } from './apiClient';
 import { AppDriver } from './appDriver';
 import { ServerClient } from './serverClient';
 
-
 interface Fixtures {
   /** The device that `page` shows. */
   app: AppDriver;

@@ -13,7 +13,6 @@ import { runServerCommand } from '../../dev/scripts/stack/programs';
 import { ApiClient } from './apiClient';
 import type { TestServer } from './stack/testServer';
 
-
 type WarehouseFields = Partial<Pick<Warehouse, 'name' | 'street' | 'city' | 'region' | 'lat' | 'lng'>>;
 
 const GRID_COLUMN_COUNT = 16;
