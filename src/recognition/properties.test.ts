@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RecognizedPage } from '@/platform/types';
 import { toAmount } from '@/utils/money';

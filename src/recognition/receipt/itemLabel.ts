@@ -18,6 +18,10 @@ export interface ItemLabel {
 
 type NumberAndRest = [numberText: string, rest: string];
 
+export function startsWithUnit(text: string): boolean {
+  return UNIT.test(text);
+}
+
 /** Removes the E or F column and stray marks before the item number. */
 export function removeLeadingFlags(text: string): string {
   return text
@@ -31,7 +35,7 @@ function splitAttachedDescription(token: string, rest: string): NumberAndRest | 
   if (!match) return null;
   const [, digits = '', letters = ''] = match;
   // In "37414LB" the boundary between the item number and the size is unknown.
-  if (UNIT.test(letters) || letters.startsWith('%')) return [`${digits}?`, `${letters} ${rest}`];
+  if (startsWithUnit(letters) || letters.startsWith('%')) return [`${digits}?`, `${letters} ${rest}`];
   // ORG is the most common first word, and its O is often read as a zero.
   const digitCount = digits.endsWith('0') && letters.startsWith('RG') ? digits.length - 1 : digits.length;
   const index = Math.min(digitCount, MAX_ITEM_NUMBER_LENGTH);
@@ -42,7 +46,7 @@ function splitAttachedDescription(token: string, rest: string): NumberAndRest | 
 function joinSplitNumber(token: string, rest: string): NumberAndRest | null {
   const [, fragment = '', description = ''] = /^(\S+) (.*[A-Z].*)$/.exec(rest) ?? [];
   const isNumber = parseDigits(fragment) !== null && token.length + fragment.length <= MAX_ITEM_NUMBER_LENGTH;
-  if (!isNumber || UNIT.test(description)) return null;
+  if (!isNumber || startsWithUnit(description)) return null;
   return fragment.length > 2 || rest.length > DESCRIPTION_WIDTH ? [token + fragment, description] : null;
 }
 
@@ -52,7 +56,7 @@ function splitNumberColumn(text: string): NumberAndRest {
   // A marker line across the number adds punctuation to it.
   const token = firstToken.replace(/[.,:;'"`|_-]+(?=\d|$)/g, '');
 
-  const isSize = token.length <= 2 && UNIT.test(rest);
+  const isSize = token.length <= 2 && startsWithUnit(rest);
   if (isSize) return ['', text];
   if (toItemNumber(token)) return joinSplitNumber(token, rest) ?? [token, rest];
   const attached = splitAttachedDescription(token, rest);

@@ -4,7 +4,7 @@ import { findMostFrequent, groupValues } from '../collections';
 import { hasShelfPriceEnding } from '../text/amounts';
 import { getLetterKey } from '../text/characters';
 
-import { toItemNumber } from './itemLabel';
+import { startsWithUnit, toItemNumber } from './itemLabel';
 import type { Row } from './rows';
 
 /** The quantity that a "2 @ 4.99" row gives to entry, or null when their amounts disagree. */
@@ -70,7 +70,7 @@ function restoreNumberBoundaries(entries: Row[]): Row[] {
     // "120034 5 OATS" is item 1200345.
     const [, fragment, description = null] = /^(\d+) (.+)$/.exec(row.description ?? '') ?? [];
     const itemNumber = row.numberText + fragment;
-    return fragment && knownNumbers.has(itemNumber)
+    return fragment && !startsWithUnit(description ?? '') && knownNumbers.has(itemNumber)
       ? { ...row, itemNumber, numberText: itemNumber, description }
       : row;
   });

@@ -1,5 +1,5 @@
 import { findBest } from '../collections';
-import { getCenterX, getCenterY, type TextBox } from '../layout/boxes';
+import { getCenterY, type TextBox } from '../layout/boxes';
 import { parseDigits } from '../text/characters';
 
 import { isDescriptionText } from './description';
@@ -16,14 +16,24 @@ const MIN_HEIGHT = 0.25;
 const MAX_USUAL_DISTANCE_ABOVE = 4;
 const MAX_USUAL_DISTANCE_LEFT = 7.5;
 
-function parseItemNumber(text: string): string | null {
-  const numberText = text
-    .replace(/^[^\dA-Z#.$]+|[^\dA-Z%"']+$/g, '')
-    // The barcode, its digits or a handwritten note can share the number's box.
-    .replace(/^(\S{7,8}) .*|^(\S{4,6}) (?:.{7,}|[X+])$/, '$1$2')
-    .replace(/ /g, '');
-  const digits = parseDigits(numberText);
-  return digits && digits.length >= 2 && digits.length <= 8 ? digits : null;
+/** Each pattern captures a number whose box also holds a barcode, packaging or a handwritten note. */
+const SHARED_BOX_PATTERNS = [
+  /^(\d{4,7})0{4,}\W?\1/,
+  /^(\d{7})[A-Z]+$/,
+  /^(\S{7,8}) /,
+  /^(\S{4,6}) (?:.{7,}|[X+])$/,
+  /^[^\d#]{2,} (\d{5,7})$/,
+];
+
+function parseItemNumber(boxText: string): string | null {
+  const text = boxText.replace(/^[^\dA-Z#.$]+|[^\dA-Z%"']+$/g, '');
+  const readings = [
+    ...SHARED_BOX_PATTERNS.map((pattern) => pattern.exec(text)?.[1] ?? ''),
+    text.replace(/ /g, ''),
+  ];
+  return (
+    readings.map(parseDigits).find((digits) => digits && digits.length >= 2 && digits.length <= 8) ?? null
+  );
 }
 
 function hasDescriptionAt(box: TextBox, boxes: TextBox[], direction: 1 | -1): boolean {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toAmount } from '@/utils/money';
 
@@ -85,6 +85,9 @@ describe('item number', () => {
     ['1234567 0 000012 345670', '1234567'],
     ['1234567 |||||||||', '1234567'],
     ['1234567 last one', '1234567'],
+    ['12345670000012345670', '1234567'],
+    ['1234567l', '1234567'],
+    ['Fresh 1234567', '1234567'],
     ['875', '875'],
   ])('reads "%s" as %s', (text, expected) => {
     expect(parsePlacements([replaceText(NUMBER, text), BRAND, PRODUCT, PRICE]).itemNumber).toBe(expected);
@@ -133,6 +136,14 @@ describe('price', () => {
     ];
 
     expect(parsePlacements([NUMBER, BRAND, PRODUCT, ...parts]).price).toBe('14.97');
+  });
+
+  test('ignores a taller amount on packaging', () => {
+    expect(parsePlacements([...TAG, ['2.50', 150, -150, 170]]).price).toBe('14.97');
+  });
+
+  test('ignores large text that touches the price', () => {
+    expect(parsePlacements([...TAG, ['SALE', 670, 310, 70]]).price).toBe('14.97');
   });
 
   test('ignores a greater unit price', () => {

@@ -8,7 +8,7 @@ import type { TagDraft } from '../types';
 
 import { findDescription } from './description';
 import { findItemNumber } from './itemNumber';
-import { findPrice, findWasPrice, isAbovePrice, type PriceBox } from './price';
+import { findPrices, findWasPrice, isAbovePrice, type PriceBox } from './price';
 
 /** Relative to the description. A smaller amount is a unit price or a regular price. */
 const MIN_PRICE_HEIGHT = 1.4;
@@ -68,10 +68,24 @@ function readTag(boxes: TextBox[], price?: PriceBox): TagDraft | null {
   };
 }
 
+function readProminentTag(boxes: TextBox[], pageRadius: number): TagDraft {
+  const [price, nextPrice] = findPrices(boxes, pageRadius);
+  const draft = price && readTag(boxes, price);
+  if (!draft) return readTag(boxes) ?? { ...EMPTY_DRAFT };
+  if (draft.itemNumber !== null || draft.description !== null || !nextPrice) return draft;
+  // An amount with nothing above it is on packaging or a sign.
+  const nextDraft = readTag(boxes, nextPrice);
+  return nextDraft?.itemNumber ? nextDraft : draft;
+}
+
 /** Parses the photo of a shelf tag. Of several tags, it reads the one with the tallest, most central price. */
 export function parseTag(page: RecognizedPage): TagDraft {
   if (isReceiptPhoto(page)) return { ...EMPTY_DRAFT, isReceipt: true };
-  const boxes = joinAdjacentBoxes(getUprightBoxes(page)).map(normalizeHeight);
-  const price = findPrice(boxes, Math.hypot(page.width, page.height) / 2);
-  return readTag(boxes, price) ?? readTag(boxes) ?? { ...EMPTY_DRAFT };
+  const pageRadius = Math.hypot(page.width, page.height) / 2;
+  const boxes = getUprightBoxes(page);
+  const draft = readProminentTag(joinAdjacentBoxes(boxes).map(normalizeHeight), pageRadius);
+  if (draft.itemNumber !== null && draft.price !== null) return draft;
+  // Joining can attach nearby text to the item number or the price.
+  const unjoinedDraft = readProminentTag(boxes.map(normalizeHeight), pageRadius);
+  return unjoinedDraft.itemNumber !== null && unjoinedDraft.price !== null ? unjoinedDraft : draft;
 }

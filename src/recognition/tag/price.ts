@@ -1,6 +1,5 @@
 import { type Cents, MAX_PRICE_CENTS } from '@/utils/money';
 
-import { findBest } from '../collections';
 import { getCenterX, getCenterY, type TextBox } from '../layout/boxes';
 import { splitTrailingAmount } from '../text/amounts';
 import { countMatches, DIGIT, restoreDigits } from '../text/characters';
@@ -13,6 +12,7 @@ export interface PriceBox {
 
 /** A price at the photo's corner counts as this much smaller than one at its center. */
 const OFF_CENTER_PENALTY = 0.5;
+const DAMAGED_PRICE_WEIGHT = 0.7;
 
 // A unit price or a label can precede the price in the same box.
 const PRICE_PREFIX = '(?:^|[A-Z]{3} |[.,]\\d{2,3} )\\W{0,2}';
@@ -48,16 +48,17 @@ export function isAbovePrice(box: TextBox, priceBox: TextBox): boolean {
   return distanceAbove > 0.4 && distanceAbove < 6 && distanceLeft > -0.3 && distanceLeft < 10.5;
 }
 
-/** The tallest, most central price. pageRadius is the distance from the photo's center to a corner. */
-export function findPrice(boxes: TextBox[], pageRadius: number): PriceBox | undefined {
+/** The prices in a photo, the tallest and most central first. pageRadius is half of the photo's diagonal. */
+export function findPrices(boxes: TextBox[], pageRadius: number): PriceBox[] {
   const prices = boxes.flatMap((box) => {
     const amount = parsePrice(box.text);
     return amount === null ? (readDamagedPrice(box, boxes) ?? []) : { box, amount };
   });
-  return findBest(prices, ({ box, amount }) => {
+  const getProminence = ({ box, amount }: PriceBox) => {
     const distance = Math.min(1, Math.hypot(getCenterX(box), getCenterY(box)) / pageRadius || 0);
-    return box.height * (1 - OFF_CENTER_PENALTY * distance) * (amount === null ? 0.7 : 1);
-  });
+    return box.height * (1 - OFF_CENTER_PENALTY * distance) * (amount === null ? DAMAGED_PRICE_WEIGHT : 1);
+  };
+  return prices.sort((a, b) => getProminence(b) - getProminence(a));
 }
 
 /** The regular price of a savings tag. tagBoxes are the boxes between its item number and its price. */
