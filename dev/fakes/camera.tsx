@@ -2,7 +2,7 @@ import type { CameraAdapter, CameraViewProps, Photo } from '@/platform/types';
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 
 import { createFakePermission } from './permissions';
-import { loadPhoto, type SamplePhoto, usePhotoSelection, useSelectedSample } from './photoSelection';
+import { type SamplePhoto, usePhotoSelection, useSelectedSample } from './photoSelection';
 import { readSettings } from './settings';
 
 function FakeCameraView({ ref, kind, isTorchOn, onReady, onError }: CameraViewProps): ReactElement {
@@ -10,7 +10,7 @@ function FakeCameraView({ ref, kind, isTorchOn, onReady, onError }: CameraViewPr
   const [photo, setPhoto] = useState<Photo | null>(null);
   const reportStatus = useEffectEvent(() => (readSettings().hasCameraError ? onError() : onReady()));
 
-  useImperativeHandle(ref, () => ({ capturePhoto: () => loadPhoto(sample) }));
+  useImperativeHandle(ref, () => ({ capturePhoto: () => sample.getPhoto() }));
 
   useEffect(() => {
     usePhotoSelection.setState({ cameraKind: kind });
@@ -19,7 +19,7 @@ function FakeCameraView({ ref, kind, isTorchOn, onReady, onError }: CameraViewPr
   }, [kind]);
 
   useEffect(() => {
-    void loadPhoto(sample).then(setPhoto);
+    void sample.getPhoto().then(setPhoto);
   }, [sample]);
 
   return (
@@ -42,6 +42,6 @@ export const fakeCamera: CameraAdapter = {
       usePhotoSelection.setState({ libraryRequest: { kind, maxCount, resolve } }),
     );
     usePhotoSelection.setState({ libraryRequest: null });
-    return Promise.all(samples.map(loadPhoto));
+    return Promise.all(samples.map((sample) => sample.getPhoto()));
   },
 };

@@ -38,19 +38,23 @@ export function useSelectedSample(kind: PhotoKind): SamplePhoto {
   return sample;
 }
 
-const samplesByUri = new Map<string, SamplePhoto>();
+async function fetchByteCount(uri: string): Promise<number> {
+  return (await (await fetch(uri)).blob()).size;
+}
 
-export async function loadPhoto(sample: SamplePhoto): Promise<Photo> {
-  const photo = await sample.getPhoto();
-  samplesByUri.set(photo.uri, sample);
-  return photo;
+/** A stored copy of a sample has another URI, so it is identified by its dimensions and file size. */
+async function isSamePhoto(photo: Photo, original: Photo): Promise<boolean> {
+  if (!photo.uri.startsWith('blob:')) return photo.uri === original.uri;
+  if (photo.width !== original.width || photo.height !== original.height) return false;
+  return (await fetchByteCount(photo.uri)) === (await fetchByteCount(original.uri));
 }
 
 /** Returns the sample's recorded lines, which the real parsers then read. */
 export const fakeTextRecognizer: TextRecognizer = {
-  async recognizeText({ uri }) {
-    const sample = samplesByUri.get(uri);
-    if (!sample) throw new Error('photo.uri does not belong to a sample photo.');
-    return sample.getPage();
+  async recognizeText(photo) {
+    for (const sample of SAMPLE_PHOTOS) {
+      if (await isSamePhoto(photo, await sample.getPhoto())) return sample.getPage();
+    }
+    throw new Error('photo does not match a sample photo.');
   },
 };

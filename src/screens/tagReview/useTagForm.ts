@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+
+import type { FieldErrors } from '@/api/errors';
+import { useItem } from '@/services/deals';
+import { useHomeWarehouseId } from '@/services/device';
+import { usePosition } from '@/services/permissions';
+import { sortByDistance, useWarehouses } from '@/services/warehouses';
+import { MAX_PRICE_CENTS, parseMoneyInput, type Cents } from '@/utils/money';
+
+import {
+  TEXT_FIELD_NAMES,
+  validateTag,
+  type KnownTagValues,
+  type TagValidation,
+  type TagValues,
+} from './tagValues';
+
+const NEARBY_RADIUS_MILES = 0.5;
+const HISTORY_DEBOUNCE_MS = 300;
+
+export interface TagForm extends TagValidation {
+  values: TagValues;
+  /** The fields that the shopper has changed. Nothing overwrites them. */
+  edits: Partial<TagValues>;
+  hasTypedText: boolean;
+  /** Null while values.price is invalid. */
+  price: Cents | null;
+  nearbyWarehouseId: string | undefined;
+  isWasPriceFromHistory: boolean;
+  updateValues(changes: Partial<TagValues>): void;
+  /** Undefined once the field has been edited. */
+  getServerError(name: keyof TagValues): string | undefined;
+}
+
+function useNearbyWarehouseId(): string | undefined {
+  const { position } = usePosition();
+  const warehouses = useWarehouses().data ?? [];
+  const nearest = position ? sortByDistance(warehouses, position)[0] : undefined;
+  return nearest && nearest.distanceMiles <= NEARBY_RADIUS_MILES ? nearest.id : undefined;
+}
+
+/** Undefined while the lookup lags behind the arguments, so that one item's history never fills another's form. */
+function useItemHistory(
+  warehouseId: string,
+  itemNumber: string,
+  price: Cents | null,
+): KnownTagValues | undefined {
+  const [debouncedNumber] = useDebounce(itemNumber, HISTORY_DEBOUNCE_MS);
+  const [debouncedPrice] = useDebounce(price, HISTORY_DEBOUNCE_MS);
+  const { data } = useItem(warehouseId, debouncedNumber, debouncedPrice);
+  if (!data || debouncedNumber !== itemNumber) return undefined;
+  const wasPrice = price !== null && debouncedPrice === price ? data.wasPrice : null;
+  return { description: data.description, category: data.category, wasPrice };
+}
+
+/** Each value is the shopper's edit, else `knownValues`, else the item's history or a default. */
+export function useTagForm(knownValues: KnownTagValues, serverErrors: FieldErrors = {}): TagForm {
+  const { t } = useTranslation('tagReview');
+  const [edits, setEdits] = useState<Partial<TagValues>>({});
+  const homeWarehouseId = useHomeWarehouseId();
+  const nearbyWarehouseId = useNearbyWarehouseId();
+
+  const given = { ...knownValues, ...edits };
+  const warehouseId = given.warehouseId ?? nearbyWarehouseId ?? homeWarehouseId ?? '';
+  const typedPrice = parseMoneyInput(given.price ?? '');
+  const price = typedPrice !== null && typedPrice <= MAX_PRICE_CENTS ? typedPrice : null;
+  const history = useItemHistory(warehouseId, given.itemNumber?.trim() ?? '', price);
+  const values: TagValues = {
+    warehouseId,
+    itemNumber: given.itemNumber ?? '',
+    price: given.price ?? '',
+    wasPrice: given.wasPrice ?? history?.wasPrice ?? '',
+    description: given.description ?? history?.description ?? '',
+    category: given.category ?? history?.category ?? null,
+    hasAsterisk: given.hasAsterisk ?? false,
+  };
+
+  return {
+    ...validateTag(values, t),
+    values,
+    edits,
+    hasTypedText: TEXT_FIELD_NAMES.some((name) => name in edits && edits[name] !== (knownValues[name] ?? '')),
+    price,
+    nearbyWarehouseId,
+    isWasPriceFromHistory: values.wasPrice !== '' && values.wasPrice !== given.wasPrice,
+    updateValues: (changes) => setEdits((current) => ({ ...current, ...changes })),
+    getServerError: (name) => (name in edits ? undefined : serverErrors[name]?.[0]),
+  };
+}
