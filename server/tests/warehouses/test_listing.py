@@ -90,3 +90,9 @@ def test_nearby_list_takes_one_query(client, record_queries):
         list_warehouses(client, lat=47.6, lng=-122.3, radius=50)
 
     assert len(statements) == 1
+
+
+def test_warehouse_city_wins_over_a_larger_namesake_without_a_warehouse(client):
+    WarehouseFactory(number=15, city="Springfield", region="VA", lat=38.75, lng=-77.19)
+
+    assert list_warehouses(client, q="Springfield")[0]["number"] == 15

@@ -14,7 +14,7 @@ from tagdrop.shared.database import Row, fetch_row, fetch_rows
 ZIP_CODE_PATTERN = re.compile(r"(?:^|[ ,])([0-9]{5})(?:[- ]?[0-9]{0,4})$")
 NUMBER_PATTERN = re.compile(r"#? ?([0-9]{1,9})")
 MAX_REGION_WORDS = 3
-# A city with fewer ZIP codes is a less likely meaning than a state or warehouse of its name.
+CITY_RADIUS_MILES = 25
 LARGE_CITY_ZIP_CODE_COUNT = 10
 
 
@@ -34,15 +34,13 @@ def find_warehouses(query: str) -> list[Row]:
 
 def find_by_name(name: str, region: str | None) -> list[Row]:
     city = fetch_row(select_city(name, region))
-    if city and (region or city["zip_code_count"] >= LARGE_CITY_ZIP_CODE_COUNT):
-        nearest = list_nearby_warehouses(Coordinates(city["lat"], city["lng"]))
-        return merge_lists(nearest, find_matching(has_exact_name(name), is_in_region(region)))
-
+    nearest = list_nearby_warehouses(Coordinates(city["lat"], city["lng"])) if city else []
+    namesakes = find_matching(has_exact_name(name), is_in_region(region))
+    if city and (region or is_likely_meaning(city, nearest)):
+        return merge_lists(nearest, namesakes)
     if state := parse_region(name):
         return find_matching(is_in_region(state))
     if city:
-        nearest = list_nearby_warehouses(Coordinates(city["lat"], city["lng"]))
-        namesakes = find_matching(has_exact_name(name))
         return merge_lists(namesakes, nearest)
 
     has_name_part = Warehouse.name.icontains(name, autoescape=True) | Warehouse.city.icontains(
@@ -51,6 +49,12 @@ def find_by_name(name: str, region: str | None) -> list[Row]:
     return find_matching(has_name_part, is_in_region(region)) or find_around(
         select_city(name, region, is_prefix=True)
     )
+
+
+def is_likely_meaning(city: Row, nearest: list[Row]) -> bool:
+    """Return whether the city outranks a state or another warehouse of the same name."""
+    is_served = any(item["distanceMiles"] <= CITY_RADIUS_MILES for item in nearest)
+    return is_served and city["zip_code_count"] >= LARGE_CITY_ZIP_CODE_COUNT
 
 
 def split_region(query: str) -> tuple[str, str | None]:
