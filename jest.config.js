@@ -23,6 +23,12 @@ const createPlatformProject = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    // Metro takes this module's source. Its CommonJS build hides the worklets from the Babel plugin.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   resolver: 'react-native-worklets/jest/resolver',
   // The React Compiler is part of the phone bundle, so tests run the compiled components too.
   transform: {

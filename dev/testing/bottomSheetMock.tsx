@@ -12,4 +12,5 @@ export const bottomSheetMock = {
   __esModule: true,
   BottomSheetModal,
   BottomSheetModalProvider: PortalProvider,
+  useBottomSheetInternal: () => null,
 };

@@ -21,7 +21,7 @@ test('feed and its sheets', async ({ app, page }) => {
 });
 
 test('empty feed and the notification prompt', async ({ app, page, warehouse }) => {
-  await app.open({ home: warehouse, permissions: {} });
+  await app.open({ home: warehouse, permissions: { notifications: undefined } });
   await expect(page.getByText(/No deals posted here yet/)).toBeVisible();
   await captureScreen(page, 'feed-empty');
 

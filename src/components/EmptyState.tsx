@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
   },
   shortContainer: { paddingVertical: 0 },
   shortIllustration: { marginVertical: -spacing.xl, transform: [{ scale: 0.62 }] },
-  text: { maxWidth: 300, textAlign: 'center' },
+  text: { maxWidth: 340, textAlign: 'center' },
   actions: { marginTop: spacing.sm, minWidth: 220, gap: spacing.sm },
 });

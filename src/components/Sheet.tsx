@@ -14,7 +14,7 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { IsInSheetContext, useOpenSheetCount } from './sheetState';
+import { useOpenSheetCount } from './sheetState';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -85,7 +85,7 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
             </AppText>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          {children}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

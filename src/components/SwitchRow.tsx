@@ -30,7 +30,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactE
       }}
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+          <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbStyle]} />
         </View>
       }
       {...props}
@@ -44,8 +44,11 @@ const useStyles = createThemedStyles((colors) => ({
     height: 30,
     padding: 3,
     borderRadius: radii.full,
-    backgroundColor: colors.controlBorder,
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.inset,
   },
-  trackOn: { backgroundColor: colors.accent },
-  thumb: { width: 24, height: 24, borderRadius: radii.full, backgroundColor: colors.switchThumb },
+  trackOn: { borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 20, height: 20, borderRadius: radii.full, backgroundColor: colors.controlBorder },
+  thumbOn: { backgroundColor: colors.onAccent },
 }));

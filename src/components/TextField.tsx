@@ -1,11 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
-import { IsInSheetContext } from './sheetState';
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -38,8 +37,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = use(IsInSheetContext) ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const reportFocusToSheet = useSheetFocusReport();
   const messageColor = getMessageColor(error, warning);
   const message = error ?? warning ?? hint;
   const hasProblem = messageColor !== 'textSecondary';
@@ -59,7 +57,7 @@ export function TextField({
         ]}
       >
         {leading}
-        <Input
+        <TextInput
           aria-label={label}
           accessibilityHint={message}
           placeholderTextColor={colors.textSecondary}
@@ -69,10 +67,12 @@ export function TextField({
           style={[styles.input, style]}
           onFocus={(event) => {
             setIsFocused(true);
+            reportFocusToSheet(event.nativeEvent.target, true);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            reportFocusToSheet(event.nativeEvent.target, false);
             onBlur?.(event);
           }}
           {...props}
@@ -86,6 +86,18 @@ export function TextField({
       )}
     </View>
   );
+}
+
+/** A sheet moves above the keyboard only while it knows the focused input. Does nothing outside a sheet. */
+function useSheetFocusReport(): (target: number, isFocused: boolean) => void {
+  const sheet = useBottomSheetInternal(true);
+  return (target, isFocused) => {
+    if (!sheet) return;
+    const state = sheet.animatedKeyboardState.get();
+    // The next input can gain focus before this one loses it.
+    if (!isFocused && state.target !== target) return;
+    sheet.animatedKeyboardState.set((current) => ({ ...current, target: isFocused ? target : undefined }));
+  };
 }
 
 function getMessageColor(error?: string, warning?: string): 'danger' | 'warning' | 'textSecondary' {

@@ -9,7 +9,6 @@ import { sortByDistance, useHomeWarehouse, useWarehouses, useWarehouseSearch } f
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { LoadFailure } from './LoadFailure';
-import { Notice } from './Notice';
 import { RowGroup } from './RowGroup';
 import { SearchField } from './SearchField';
 import { SectionTitle } from './SectionTitle';
@@ -67,7 +66,7 @@ export function WarehouseFinder({ selectedId, onSelect }: WarehouseFinderProps):
         <EmptyState icon="search" title={t('noMatch.title', { query })} message={t('noMatch.message')} />
       );
     }
-    if (!origin) return isLocating ? <SkeletonRows /> : <LocationNotice />;
+    if (!origin) return isLocating ? <SkeletonRows /> : <LocationUnavailable />;
     return (
       <>
         <SectionTitle title={position ? t('nearYou') : t('nearHome', { name: homeWarehouse?.name })} />
@@ -89,29 +88,29 @@ export function WarehouseFinder({ selectedId, onSelect }: WarehouseFinderProps):
   );
 }
 
-function LocationNotice(): ReactElement {
+function LocationUnavailable(): ReactElement {
   const { t } = useTranslation(['warehouses', 'common']);
   const { status, requestPermission, openSettings } = usePermission('location');
   const { refetchPosition } = usePosition();
 
   if (status === 'granted') {
     return (
-      <Notice
+      <EmptyState
         icon="location-outline"
         title={t('location.unavailableTitle')}
         message={t('location.unavailable')}
       >
-        <Button label={t('common:retry')} variant="secondary" isCompact onPress={refetchPosition} />
-      </Notice>
+        <Button label={t('common:retry')} variant="secondary" onPress={refetchPosition} />
+      </EmptyState>
     );
   }
   return (
-    <Notice icon="location-outline" title={t('location.offTitle')} message={t('location.off')}>
+    <EmptyState icon="location-outline" title={t('location.offTitle')} message={t('location.off')}>
       {status === 'undetermined' ? (
-        <Button label={t('location.allow')} variant="secondary" isCompact onPress={requestPermission} />
+        <Button label={t('location.allow')} variant="secondary" onPress={requestPermission} />
       ) : (
-        <Button label={t('common:openSettings')} variant="secondary" isCompact onPress={openSettings} />
+        <Button label={t('common:openSettings')} variant="secondary" onPress={openSettings} />
       )}
-    </Notice>
+    </EmptyState>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NotificationPromptProvider } from '@/components/NotificationPrompt';
+import { NotificationPromptProvider, NotificationPromptSheet } from '@/components/NotificationPrompt';
 import { ToastProvider } from '@/components/Toast';
 import { useOpenSheetCount } from '@/components/sheetState';
 import { usePlatform } from '@/platform/PlatformContext';
@@ -33,8 +33,8 @@ export function NavigationRoot(): ReactElement {
       onReady={hideSplashScreen}
     >
       <ToastProvider>
-        <BottomSheetModalProvider>
-          <NotificationPromptProvider>
+        <NotificationPromptProvider>
+          <BottomSheetModalProvider>
             <View
               collapsable={false}
               accessibilityElementsHidden={isSheetOpen}
@@ -43,8 +43,9 @@ export function NavigationRoot(): ReactElement {
             >
               <RootNavigator />
             </View>
-          </NotificationPromptProvider>
-        </BottomSheetModalProvider>
+            <NotificationPromptSheet />
+          </BottomSheetModalProvider>
+        </NotificationPromptProvider>
       </ToastProvider>
     </NavigationContainer>
   );

@@ -28,11 +28,12 @@ export function DealCard({ deal }: { deal: Synced<Deal> }): ReactElement {
   const formatAge = useAgeFormat();
   const formatShortAge = useAgeFormat('shortAge');
   const { discountPct, entryId, syncStatus } = deal;
+  const hasDiscount = discountPct !== null && discountPct > 0;
 
   const label = [
     deal.description,
     formatMoney(deal.price),
-    discountPct !== null && t('discountLabel', { percent: discountPct }),
+    hasDiscount && t('discountLabel', { percent: discountPct }),
     syncStatus === 'synced' ? formatAge(deal.postedAt) : t(`sync.${syncStatus}`),
   ];
 
@@ -47,9 +48,7 @@ export function DealCard({ deal }: { deal: Synced<Deal> }): ReactElement {
         <PhotoView uri={getMediaUrl(deal.thumbnailUrl)} blurHash={deal.blurHash} style={styles.photo}>
           <View style={styles.badges}>
             <SyncBadge syncStatus={syncStatus} />
-            {discountPct !== null && (
-              <Badge label={t('discount', { percent: discountPct })} tone="discount" />
-            )}
+            {hasDiscount && <Badge label={t('discount', { percent: discountPct })} tone="discount" />}
           </View>
         </PhotoView>
         <View style={styles.details}>

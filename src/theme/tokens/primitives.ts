@@ -11,7 +11,7 @@ export const palette = {
   sage500: '#7D8D75',
   sage600: '#55664D',
   sage900: '#1A2E1A',
-  green50: '#EAF3E9',
+  green50: '#E5F1E3',
   green200: '#B3CDB4',
   green700: '#27702B',
 

@@ -10,7 +10,6 @@ const sharedColors = {
   onMedia: palette.white,
   scrim: palette.black60,
   shadow: palette.black25,
-  switchThumb: palette.white,
 };
 
 export const lightColors = {
