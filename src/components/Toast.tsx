@@ -15,6 +15,8 @@ const BOTTOM_OFFSET = 96;
 
 export interface ToastOptions {
   message: string;
+  /** The default is `bottom`. */
+  position?: 'top' | 'bottom';
   action?: { label: string; onPress(): void };
 }
 
@@ -44,7 +46,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       {toast && (
         <View
-          style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }, !toast.action && styles.inert]}
+          style={[
+            styles.container,
+            toast.position === 'top'
+              ? { top: insets.top + spacing.sm }
+              : { bottom: insets.bottom + BOTTOM_OFFSET },
+            !toast.action && styles.inert,
+          ]}
         >
           <Animated.View entering={FadeInDown.duration(180)} role="status" style={styles.toast}>
             <AppText variant="bodyStrong" color="onInverse" style={styles.message}>
