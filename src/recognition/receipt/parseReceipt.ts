@@ -57,8 +57,9 @@ export function parseReceipt(pages: (RecognizedPage | string)[]): ReceiptDraft {
   const pageRows = pages.map((page) => (typeof page === 'string' ? readTextRows(page) : readPhotoRows(page)));
   const rows = pageRows.flat();
   const header = { warehouseNumber: findWarehouseNumber(rows), purchaseDate: findPurchaseDate(rows) };
-  if (isRefundReceipt(rows))
+  if (isRefundReceipt(rows)) {
     return { ...header, subtotal: null, feeTotal: '0.00', isRefund: true, lines: [] };
+  }
 
   const { entries, subtotal } = resolveEntries(pageRows.map(splitSections));
   const purchases = buildPurchases(entries, subtotal !== null && subtotal !== getEntryTotal(entries));

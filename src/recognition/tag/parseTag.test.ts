@@ -204,6 +204,10 @@ describe('description', () => {
     expect(parsePlacements([NUMBER, BRAND, product, PRICE]).description).toBe('ACME CAST IRON 16OZ');
   });
 
+  test('has no control characters', () => {
+    expect(parsePlacements([NUMBER, replaceText(BRAND, 'ACME\u0000'), PRODUCT, PRICE])).toEqual(EXPECTED);
+  });
+
   test('is read without the item number', () => {
     expect(parsePlacements([BRAND, PRODUCT, PRICE]).description).toBe(EXPECTED.description);
   });

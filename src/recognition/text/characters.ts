@@ -23,8 +23,8 @@ export const DIGIT = `[\\d${Object.keys(DIGIT_BY_LETTER).join('')}]`;
 /** Converts to upper-case Latin text with single spaces and ASCII punctuation. */
 export function normalizeText(text: string): string {
   return text
+    .replace(/[\s\u0000-\u001f\u007f]+/g, ' ')
     .trim()
-    .replace(/\s+/g, ' ')
     .slice(0, MAX_LINE_LENGTH)
     .replace(/[™®]/g, '')
     .normalize('NFKC')
