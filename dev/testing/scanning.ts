@@ -1,6 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { RecognizedPage } from '@/platform/types';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { getDateDaysAgo } from './builders';
 import type { TestPlatform } from './createTestPlatform';

@@ -26,6 +26,7 @@ export interface ReceiptRow {
   left?: string;
   amount?: string;
   barcode?: string;
+  /** Hides the amount from recognition. */
   isSmudged?: boolean;
 }
 
@@ -86,7 +87,7 @@ export function getReceiptRows({ warehouse, purchaseDate, items }: SampleReceipt
 }
 
 function layOutRow({ centered, left, amount, isSmudged }: ReceiptRow, baseline: number): SceneText[] {
-  const style = { typeface: 'monospace', size: FONT_SIZE, baseline, isSmudged } as const;
+  const style = { typeface: 'monospace', size: FONT_SIZE, baseline } as const;
   const glyphWidth = FONT_SIZE * 0.6;
   const texts: SceneText[] = [];
   if (centered) texts.push({ ...style, text: centered, x: WIDTH / 2, align: 'center' });
@@ -96,7 +97,13 @@ function layOutRow({ centered, left, amount, isSmudged }: ReceiptRow, baseline: 
   }
   if (amount) {
     const padding = (amount.length - amount.trimEnd().length) * glyphWidth;
-    texts.push({ ...style, text: amount.trimEnd(), x: PAPER.right - 36 - padding, align: 'right' });
+    texts.push({
+      ...style,
+      isSmudged,
+      text: amount.trimEnd(),
+      x: PAPER.right - 36 - padding,
+      align: 'right',
+    });
   }
   return texts;
 }

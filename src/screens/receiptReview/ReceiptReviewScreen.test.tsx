@@ -46,6 +46,17 @@ describe('saving', () => {
     });
   });
 
+  it('sends every line of a 60-line receipt', async () => {
+    const items = Array.from({ length: 60 }, (_item, index) => [
+      String(700_100 + 37 * index),
+      'BATH TOWEL',
+      '9.99',
+    ]);
+    const platform = await scanReceipt({ items, subtotal: '599.40' });
+
+    expect((await saveReceipt(platform)).lines).toHaveLength(60);
+  });
+
   it('clears the draft', async () => {
     const platform = await scanReceipt();
     await saveReceipt(platform);
@@ -179,7 +190,7 @@ describe('the purchase details', () => {
   it('ask for a missing date', async () => {
     const platform = await scanReceipt({ daysAgo: null });
 
-    await pressButton(/Choose the purchase date/);
+    await pressButton(/Choose the date/);
     await userEvent.press(await screen.findByRole('radio', { name: formatLongDate(getDateDaysAgo(30)) }));
 
     expect(await saveReceipt(platform)).toMatchObject({ purchaseDate: getDateDaysAgo(30) });
@@ -208,7 +219,10 @@ describe('a rejected receipt', () => {
       { status: 422, code: 'validation_failed', errors: { 'lines.1.description': ['Use plain letters.'] } },
       1,
     );
-    await pressButton(SAVE_LABEL);
+    await saveReceipt(platform);
+    await pressButton('Back');
+    await userEvent.press(await screen.findByRole('tab', { name: 'Feed' }));
+    await pressButton(/couldn't be sent/);
     await pressButton('Edit');
     return platform;
   }

@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Sheet } from '@/components/Sheet';
 import type { TabScreenProps } from '@/navigation/routes';
 import { usePermission, usePosition } from '@/services/permissions';
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, darkTheme, ThemeContext } from '@/theme';
 
 import { CameraUnavailable } from './CameraUnavailable';
 import { Viewfinder } from './Viewfinder';
@@ -43,7 +43,13 @@ export function ScanScreen(props: TabScreenProps<'Scan'>): ReactElement {
     }
     if (hasCameraError)
       return <CameraUnavailable cause="error" scanner={scanner} onResolve={() => setHasCameraError(false)} />;
-    return isCameraActive ? <Viewfinder scanner={scanner} onError={() => setHasCameraError(true)} /> : null;
+    if (!isCameraActive) return null;
+    // The light theme's colors are hard to see over a camera image.
+    return (
+      <ThemeContext value={darkTheme}>
+        <Viewfinder scanner={scanner} onError={() => setHasCameraError(true)} />
+      </ThemeContext>
+    );
   }
 
   return (

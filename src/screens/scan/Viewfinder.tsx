@@ -11,7 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { usePlatform } from '@/platform/PlatformContext';
 import type { CameraHandle } from '@/platform/types';
-import { createThemedStyles, darkTheme, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { CapturedPhotos } from './CapturedPhotos';
 import { DraftCard } from './DraftCard';
@@ -129,10 +129,10 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.full,
     borderWidth: 1,
-    borderColor: darkTheme.colors.controlBorder,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.scrim,
   },
-  activeControl: { borderColor: darkTheme.colors.accent, backgroundColor: darkTheme.colors.accent },
+  activeControl: { borderColor: colors.accent, backgroundColor: colors.accent },
   shutter: {
     width: 74,
     height: 74,

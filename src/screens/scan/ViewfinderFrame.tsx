@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText, COMPACT_FONT_SCALE } from '@/components/AppText';
-import { createThemedStyles, darkTheme, radii, spacing, useTheme } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 
 import type { Scanner } from './useScanner';
 
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.bar,
   },
   text: { textAlign: 'center' },
   reading: { paddingVertical: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
@@ -73,8 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   tagFrame: { maxHeight: TAG_FRAME_MAX_HEIGHT, marginHorizontal: spacing.sm },
   receiptFrame: { marginHorizontal: spacing.lg },
-  // The light theme's accent is too dark to see over a camera image.
-  corner: { position: 'absolute', width: 36, height: 36, borderColor: darkTheme.colors.accent },
+  corner: { position: 'absolute', width: 36, height: 36, borderColor: colors.accent },
   topLeft: {
     top: 0,
     left: 0,

@@ -7,10 +7,11 @@ import {
   applyScan,
   EMPTY_RECEIPT_VALUES,
   getReviewLines,
+  isIncompleteLine,
   receiptValuesSchema,
 } from '../receiptReview/receiptValues';
 
-/** `partial` has lines but no subtotal yet. A `refund` is not added to the draft. */
+/** `partial` has a complete line but no subtotal yet. A `refund` is not added to the draft. */
 export type ReceiptScanResult = 'complete' | 'partial' | 'failed' | 'refund';
 
 export interface ReceiptPhotos {
@@ -50,7 +51,8 @@ export function useReceiptPhotos(): ReceiptPhotos {
       await draft.addPhotos(photos);
       if (!scan) return 'failed';
       draft.saveValues(applyScan(values, scan));
-      return scan.subtotal === null && scan.lines.length > 0 ? 'partial' : 'complete';
+      const hasReadLine = scan.lines.some((line) => !isIncompleteLine(line));
+      return scan.subtotal === null && hasReadLine ? 'partial' : 'complete';
     },
     async removePhoto(index) {
       const remainingPhotos = draft.photos.filter((_photo, photoIndex) => photoIndex !== index);

@@ -1,10 +1,11 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useNotificationPrompt } from '@/components/NotificationPrompt';
+import { isPhotoRejection } from '@/components/RejectionNotice';
 import { useExclusiveTask } from '@/components/useExclusiveTask';
 import { useSaveAction } from '@/components/useSaveAction';
 import { useDealActions } from '@/services/deals';
@@ -13,10 +14,14 @@ import { useOutboxActions } from '@/services/outbox';
 import { useIsOffline } from '@/services/resource';
 import { useWarehouse } from '@/services/warehouses';
 import { findWatch, useWatchActions, useWatches } from '@/services/watches';
+import { radii, spacing } from '@/theme';
 import { isClearancePrice } from '@/utils/money';
 
 import type { TagSource } from './tagSource';
 import type { TagForm } from './useTagForm';
+
+/** Breaks its label into two even lines. */
+const SECONDARY_BUTTON_WIDTH = 108;
 
 export type TagDestination = 'feed' | 'camera' | 'watchList';
 
@@ -28,11 +33,24 @@ interface TagActionsProps {
 
 export function TagActions(props: TagActionsProps): ReactElement {
   const { price } = props.form;
-  return price === null || isClearancePrice(price) ? (
-    <PublishActions {...props} />
-  ) : (
-    <WatchActions {...props} />
-  );
+  const { rejection, entryId } = props.source;
+  if (price !== null && !isClearancePrice(price)) return <WatchActions {...props} />;
+  if (rejection && entryId !== undefined && isPhotoRejection(rejection)) {
+    return <RescanAction entryId={entryId} onDiscarded={() => props.onSaved('camera')} />;
+  }
+  return <PublishActions {...props} />;
+}
+
+function RescanAction({ entryId, onDiscarded }: { entryId: string; onDiscarded(): void }): ReactElement {
+  const { t } = useTranslation('tagReview');
+  const { discardEntry } = useOutboxActions();
+  const runSave = useSaveAction();
+
+  async function discardPost(): Promise<void> {
+    if (await runSave(discardEntry(entryId))) onDiscarded();
+  }
+
+  return <Button label={t('discardAndScan')} icon="camera-outline" onPress={discardPost} />;
 }
 
 function PublishActions({ form, source, onSaved }: TagActionsProps): ReactElement {
@@ -40,7 +58,7 @@ function PublishActions({ form, source, onSaved }: TagActionsProps): ReactElemen
   const { publishDeal } = useDealActions();
   const { isRunning, runTask } = useExclusiveTask();
   const runSave = useSaveAction();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { fontScale } = useWindowDimensions();
   const isOffline = useIsOffline();
   const isAtHome = useHomeWarehouseId() === form.values.warehouseId;
   const name = useWarehouse(form.values.warehouseId)?.name;
@@ -57,29 +75,32 @@ function PublishActions({ form, source, onSaved }: TagActionsProps): ReactElemen
       source.photoUri,
       source.entryId,
     );
-    if (!(await runSave(write, { message: getSuccessMessage() }))) return;
+    // At the bottom, the toast would cover the shutter.
+    const position = destination === 'camera' ? 'top' : 'bottom';
+    if (!(await runSave(write, { message: getSuccessMessage(), position }))) return;
     void notificationAsync(NotificationFeedbackType.Success);
     onSaved(destination);
   }
 
   return (
-    <>
+    <View style={styles.row}>
+      {source.entryId === undefined && form.body && (
+        <Button
+          label={t('publishAndScan')}
+          variant="secondary"
+          isCompact
+          onPress={() => runTask(() => publishTag('camera'))}
+          style={[styles.secondary, { width: SECONDARY_BUTTON_WIDTH * fontScale }]}
+        />
+      )}
       <Button
         label={name === undefined ? t('publish') : t('publishTo', { name })}
         disabled={!form.body}
         isBusy={isRunning}
         onPress={() => runTask(() => publishTag('feed'))}
+        style={styles.primary}
       />
-      {source.entryId === undefined && form.body && !isKeyboardVisible && (
-        <Button
-          label={t('publishAndScan')}
-          icon="scan"
-          variant="text"
-          isCompact
-          onPress={() => runTask(() => publishTag('camera'))}
-        />
-      )}
-    </>
+    </View>
   );
 }
 
@@ -90,7 +111,6 @@ function WatchActions({ form, source, onSaved }: TagActionsProps): ReactElement 
   const { isRunning, runTask } = useExclusiveTask();
   const runSave = useSaveAction();
   const offerNotifications = useNotificationPrompt();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { warehouseId } = form.values;
   const target = {
     warehouseId,
@@ -110,15 +130,23 @@ function WatchActions({ form, source, onSaved }: TagActionsProps): ReactElement 
   }
 
   return (
-    <>
+    <View style={styles.row}>
+      <Button label={t('publish')} isCompact disabled style={styles.disabledPublish} />
       <Button
         label={t(isWatching ? 'watching' : 'watch')}
         icon="eye-outline"
         disabled={!form.body || isWatching}
         isBusy={isRunning}
         onPress={() => runTask(watchItem)}
+        style={styles.primary}
       />
-      {!isKeyboardVisible && <Button label={t('publish')} isCompact disabled />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primary: { flex: 1, minWidth: 160, paddingHorizontal: spacing.sm },
+  secondary: { maxWidth: '100%', paddingHorizontal: spacing.xs, borderRadius: radii.control },
+  disabledPublish: { paddingHorizontal: spacing.lg, borderRadius: radii.control },
+});

@@ -22,6 +22,9 @@ export function TagOptions({ form }: { form: TagForm }): ReactElement {
   const homeWarehouseId = useHomeWarehouseId();
   const [isPickingWarehouse, setIsPickingWarehouse] = useState(false);
 
+  // The row scrolls, so a suggestion comes first to be visible.
+  const categories = new Set([form.suggestedCategory ?? [], zCategory.options].flat());
+
   function getWarehouseSubtitle(): string | undefined {
     if (warehouseId === form.nearbyWarehouseId) return t('warehouse.nearby');
     if (warehouseId === homeWarehouseId) return t('warehouse.home');
@@ -32,7 +35,7 @@ export function TagOptions({ form }: { form: TagForm }): ReactElement {
     <>
       <View role="radiogroup" aria-label={t('category')}>
         <ChipRow>
-          {zCategory.options.map((option) => (
+          {[...categories].map((option) => (
             <Chip
               key={option}
               role="radio"

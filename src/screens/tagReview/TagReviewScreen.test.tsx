@@ -54,7 +54,7 @@ describe('the fields', () => {
   it("take the was price and category from the item's history", async () => {
     await scanTag({}, { records: { items: [SKILLET_HISTORY] } });
 
-    expect(await screen.findByLabelText('Was · from price history')).toHaveDisplayValue('24.99');
+    expect(await screen.findByLabelText('Was · from history')).toHaveDisplayValue('24.99');
     expect(screen.getByRole('radio', { name: 'Home' })).toBeChecked();
   });
 
@@ -251,13 +251,9 @@ describe('leaving', () => {
 });
 
 describe('a rejected post', () => {
-  async function openRejectedPost() {
+  async function openRejectedPost(errors: object = { description: ['Use plain letters.'] }) {
     const platform = await scanTag();
-    platform.api.addFault(
-      'POST /deals',
-      { status: 422, code: 'validation_failed', errors: { description: ['Use plain letters.'] } },
-      1,
-    );
+    platform.api.addFault('POST /deals', { status: 422, code: 'validation_failed', errors }, 1);
     await pressButton('Publish to Seattle');
     await pressButton('Edit');
     return platform;
@@ -267,6 +263,15 @@ describe('a rejected post', () => {
     await openRejectedPost();
 
     expect(await screen.findByLabelText('Description')).toHaveProp('accessibilityHint', 'Use plain letters.');
+  });
+
+  it('is discarded for a new scan when its photo was refused', async () => {
+    await openRejectedPost({ photoUrl: ['Add the photo again.'] });
+
+    await pressButton('Discard and scan again');
+
+    expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
+    expect(screen.queryByText('Needs attention', { includeHiddenElements: true })).toBeNull();
   });
 
   it('is replaced by its correction', async () => {

@@ -36,7 +36,7 @@ function TagReview({ source }: { source: TagSource }): ReactElement {
 
   function openDestination(destination: TagDestination): void {
     allowLeaving();
-    if (destination === 'camera') navigation.goBack();
+    if (destination === 'camera') navigation.popTo('Tabs', { screen: 'Scan', params: { mode: 'tag' } });
     else if (destination === 'feed') navigation.popTo('Tabs', { screen: 'Feed' });
     else navigation.popTo('Tabs', { screen: 'Lists', params: { segment: 'watch' } });
   }

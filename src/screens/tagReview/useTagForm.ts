@@ -28,6 +28,8 @@ export interface TagForm extends TagValidation {
   /** Null while values.price is invalid. */
   price: Cents | null;
   nearbyWarehouseId: string | undefined;
+  /** The category before any edit. */
+  suggestedCategory: TagValues['category'];
   isWasPriceFromHistory: boolean;
   updateValues(changes: Partial<TagValues>): void;
   /** Undefined once the field has been edited. */
@@ -52,7 +54,9 @@ function useItemHistory(
   const { data } = useItem(warehouseId, debouncedNumber, debouncedPrice);
   if (!data || debouncedNumber !== itemNumber) return undefined;
   const wasPrice = price !== null && debouncedPrice === price ? data.wasPrice : null;
-  return { description: data.description, category: data.category, wasPrice };
+  // `other` is also the default of a post with no category, so it suggests nothing.
+  const category = data.category === 'other' ? null : data.category;
+  return { description: data.description, category, wasPrice };
 }
 
 /** Each value is the shopper's edit, else `knownValues`, else the item's history or a default. */
@@ -67,13 +71,14 @@ export function useTagForm(knownValues: KnownTagValues, serverErrors: FieldError
   const typedPrice = parseMoneyInput(given.price ?? '');
   const price = typedPrice !== null && typedPrice <= MAX_PRICE_CENTS ? typedPrice : null;
   const history = useItemHistory(warehouseId, given.itemNumber?.trim() ?? '', price);
+  const suggestedCategory = knownValues.category ?? history?.category ?? null;
   const values: TagValues = {
     warehouseId,
     itemNumber: given.itemNumber ?? '',
     price: given.price ?? '',
     wasPrice: given.wasPrice ?? history?.wasPrice ?? '',
     description: given.description ?? history?.description ?? '',
-    category: given.category ?? history?.category ?? null,
+    category: edits.category ?? suggestedCategory,
     hasAsterisk: given.hasAsterisk ?? false,
   };
 
@@ -84,6 +89,7 @@ export function useTagForm(knownValues: KnownTagValues, serverErrors: FieldError
     hasTypedText: TEXT_FIELD_NAMES.some((name) => name in edits && edits[name] !== (knownValues[name] ?? '')),
     price,
     nearbyWarehouseId,
+    suggestedCategory,
     isWasPriceFromHistory: values.wasPrice !== '' && values.wasPrice !== given.wasPrice,
     updateValues: (changes) => setEdits((current) => ({ ...current, ...changes })),
     getServerError: (name) => (name in edits ? undefined : serverErrors[name]?.[0]),
