@@ -10,11 +10,13 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useAgeFormat } from '@/components/useAgeFormat';
 import { useSaveAction } from '@/components/useSaveAction';
 import { type DealDetails, useDealActions } from '@/services/deals';
+import { useWarehouse } from '@/services/warehouses';
 import { spacing } from '@/theme';
 
 /** When the deal was last seen, with the "Still here" and "Sold out" votes. */
 export function AvailabilityCard({ deal }: { deal: DealDetails }): ReactElement {
   const { t } = useTranslation('deal', { keyPrefix: 'availability' });
+  const warehouse = useWarehouse(deal.warehouseId);
   const formatAge = useAgeFormat();
   const { confirmDeal, markDealSoldOut } = useDealActions();
   const runSave = useSaveAction();
@@ -23,9 +25,14 @@ export function AvailabilityCard({ deal }: { deal: DealDetails }): ReactElement 
 
   return (
     <Card style={styles.card}>
-      <AppText variant="bodyStrong" style={styles.age}>
-        {t('seen', { age: formatAge(deal.lastConfirmedAt) })}
-      </AppText>
+      <View accessible style={styles.age}>
+        <AppText variant="bodyStrong">{t('seen', { age: formatAge(deal.lastConfirmedAt) })}</AppText>
+        {warehouse && (
+          <AppText variant="caption" color="textSecondary">
+            {t('seenAt', { name: warehouse.name })}
+          </AppText>
+        )}
+      </View>
       {deal.hasMarkedSoldOut ? (
         <Badge label={t('markedSoldOut')} icon="bag-remove-outline" tone="warning" />
       ) : (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -23,7 +24,8 @@ export function DealSummary({ deal }: { deal: Synced<DealDetails> }): ReactEleme
   const { t } = useTranslation(['deal', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const uri = useMediaUrl()(deal.photoUrl);
+  const getMediaUrl = useMediaUrl();
+  const uri = getMediaUrl(deal.photoUrl);
   const state = getDealState(deal);
   const isOutdated = state === 'soldOut' || state === 'superseded';
   const savings = deal.wasPrice === null ? 0 : toCents(deal.wasPrice) - toCents(deal.price);
@@ -37,14 +39,27 @@ export function DealSummary({ deal }: { deal: Synced<DealDetails> }): ReactEleme
     <>
       <View>
         <Touchable aria-label={t('openPhoto')} onPress={openPhoto}>
-          <PhotoView uri={uri} blurHash={deal.blurHash} style={[styles.photo, isOutdated && styles.dimmed]} />
+          {/* The feed has cached the thumbnail, which shows until the full photo covers it, and offline. */}
+          <PhotoView
+            uri={getMediaUrl(deal.thumbnailUrl)}
+            blurHash={deal.blurHash}
+            style={[styles.photo, isOutdated && styles.dimmed]}
+          >
+            <Image
+              source={{ uri }}
+              cachePolicy="memory-disk"
+              transition={150}
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
+          </PhotoView>
           <View style={styles.enlargeIcon}>
             <Icon name="expand-outline" size={18} color="onMedia" />
           </View>
         </Touchable>
         <View style={styles.photoBadges}>
           {isOutdated && <Badge label={t(`${state}.badge`)} />}
-          {!isOutdated && deal.discountPct !== null && (
+          {!isOutdated && (deal.discountPct ?? 0) > 0 && (
             <Badge label={t('common:discount', { percent: deal.discountPct })} tone="discount" />
           )}
           <SyncBadge syncStatus={deal.syncStatus} />
@@ -54,13 +69,12 @@ export function DealSummary({ deal }: { deal: Synced<DealDetails> }): ReactEleme
         <AppText role="heading" variant="titleLarge" selectable>
           {deal.description}
         </AppText>
-        <View style={styles.priceRow}>
-          <PriceLine price={deal.price} wasPrice={deal.wasPrice} isLarge />
+        <PriceLine price={deal.price} wasPrice={deal.wasPrice} isLarge />
+        <View style={styles.badges}>
           {savings > 0 && !isOutdated && (
             <Badge label={t('savings', { amount: formatMoney(savings) })} tone="accent" />
           )}
-        </View>
-        <View style={styles.badges}>
+
           <Badge label={t('common:itemNumber', { itemNumber: deal.itemNumber })} />
           <Badge label={t(`common:categories.${deal.category}`)} />
           {deal.hasAsterisk && <Badge label={t('asterisk.badge')} icon="medical" tone="warning" />}
@@ -90,12 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   text: { gap: spacing.xs },
-  priceRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   badges: { marginTop: spacing.xs, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

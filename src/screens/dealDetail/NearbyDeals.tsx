@@ -45,7 +45,6 @@ export function NearbyDeals({ deal, warehouse }: { deal: Deal; warehouse: Wareho
         title={name}
         subtitle={t('subtitle', {
           miles: formatMiles(distanceMiles),
-          name: warehouse.name,
           age: formatAge(match.lastConfirmedAt),
         })}
         leading={
@@ -84,7 +83,7 @@ export function NearbyDeals({ deal, warehouse }: { deal: Deal; warehouse: Wareho
 
   return (
     <>
-      <SectionTitle title={t('title')} />
+      <SectionTitle title={t('title', { name: warehouse.name })} />
       {renderContent()}
     </>
   );

@@ -56,7 +56,7 @@ export function PriceHistoryCard({ deal, timeZone, resource }: PriceHistoryCardP
         </AppText>
         {hasOtherPrices && (
           <Button
-            label={isListShown ? t('showChart') : t('showList', { count: points.length })}
+            label={t(isListShown ? 'showChart' : 'showList')}
             variant="text"
             isCompact
             onPress={() => setIsListShown(!isListShown)}

@@ -6,7 +6,7 @@ import { useLocateDevice } from '@/components/useLocateDevice';
 import { usePosition } from '@/services/permissions';
 import type { Coordinates } from '@/utils/distance';
 
-export function LocateButton({ onLocated }: { onLocated(position: Coordinates): void }): ReactElement {
+export function LocateButton({ onLocated }: { onLocated?(position: Coordinates): void }): ReactElement {
   const { t } = useTranslation('map', { keyPrefix: 'locate' });
   const { position } = usePosition();
   const { locateDevice, permissionSheet } = useLocateDevice(t('explanation'), onLocated);

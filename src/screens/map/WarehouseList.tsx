@@ -13,6 +13,8 @@ import { usePosition } from '@/services/permissions';
 import { sortByDistance, useHomeWarehouse, useWarehouses } from '@/services/warehouses';
 import { spacing } from '@/theme';
 
+import { LocateButton } from './LocateButton';
+
 interface WarehouseListProps {
   /** Explains why the map is not shown. */
   notice?: string;
@@ -44,7 +46,10 @@ export function WarehouseList({ notice, onSelect }: WarehouseListProps): ReactEl
         <View style={styles.header}>
           {notice !== undefined && <Notice icon="map-outline" message={notice} />}
           {origin && (
-            <SectionTitle title={position ? t('nearYou') : t('nearHome', { name: homeWarehouse?.name })} />
+            <SectionTitle
+              title={position ? t('nearYou') : t('nearHome', { name: homeWarehouse?.name })}
+              trailing={!position && <LocateButton />}
+            />
           )}
         </View>
       }

@@ -7,7 +7,7 @@ import type { Coordinates } from '@/utils/distance';
 /** In points. At zoom 0 the whole world is one tile wide. */
 const TILE_SIZE = 256;
 /** In points: about the width of a pin with its label. */
-const CLUSTER_RADIUS = 62;
+const CLUSTER_RADIUS = 56;
 const MAX_CLUSTER_ZOOM = 14;
 /** Pins are also created this far outside the region, as a fraction of its size, so that a pan reveals them. */
 const OVERSCAN_RATIO = 0.25;

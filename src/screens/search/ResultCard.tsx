@@ -1,10 +1,10 @@
 import { useMappingHelper } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Deal, SearchResult } from '@/api/generated';
-import { AppText, COMPACT_FONT_SCALE } from '@/components/AppText';
+import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { PhotoView } from '@/components/PhotoView';
 import { RowGroup } from '@/components/RowGroup';
@@ -15,6 +15,11 @@ import { useMediaUrl } from '@/services/media';
 import { spacing } from '@/theme';
 import { formatMiles } from '@/utils/distance';
 import { formatMoney } from '@/utils/money';
+
+/** In points at the default text size. Below it, a deal's price moves under its description. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+/** Anything nearer would read "0.0 mi", as the home warehouse does when it is the origin. */
+const MIN_SHOWN_MILES = 0.05;
 
 interface ResultCardProps {
   result: SearchResult;
@@ -35,7 +40,9 @@ export function ResultCard({ result, onOpenDeal }: ResultCardProps): ReactElemen
             {warehouse.name}
           </AppText>
           {isHome && <Badge label={t('home')} tone="accent" />}
-          <Badge label={t('common:miles', { miles: formatMiles(distanceMiles) })} icon="location" />
+          {distanceMiles >= MIN_SHOWN_MILES && (
+            <Badge label={t('common:miles', { miles: formatMiles(distanceMiles) })} icon="location" />
+          )}
         </View>
         {deals.map((deal, index) => (
           <DealRow key={getMappingKey(deal.id, index)} deal={deal} onPress={() => onOpenDeal(deal.id)} />
@@ -49,30 +56,34 @@ function DealRow({ deal, onPress }: { deal: Deal; onPress(): void }): ReactEleme
   const { t } = useTranslation(['search', 'common']);
   const formatAge = useAgeFormat();
   const getMediaUrl = useMediaUrl();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   return (
     <Touchable onPress={onPress} style={styles.deal}>
       <PhotoView uri={getMediaUrl(deal.thumbnailUrl)} blurHash={deal.blurHash} style={styles.photo} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {deal.description}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('dealDetails', { itemNumber: deal.itemNumber, age: formatAge(deal.lastConfirmedAt) })}
-        </AppText>
-      </View>
-      <View style={styles.figures}>
-        <AppText variant="priceSmall" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {formatMoney(deal.price)}
-        </AppText>
-        {deal.discountPct !== null && (
-          <AppText
-            variant="captionStrong"
-            color="danger"
-            accessibilityLabel={t('common:discountLabel', { percent: deal.discountPct })}
-          >
-            {t('common:discount', { percent: deal.discountPct })}
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {deal.description}
           </AppText>
-        )}
+          <AppText variant="caption" color="textSecondary">
+            {t('dealDetails', { itemNumber: deal.itemNumber, age: formatAge(deal.lastConfirmedAt) })}
+          </AppText>
+        </View>
+        <View style={isStacked ? styles.stackedFigures : styles.figures}>
+          <AppText variant="priceSmall" color="accent">
+            {formatMoney(deal.price)}
+          </AppText>
+          {(deal.discountPct ?? 0) > 0 && (
+            <AppText
+              variant="captionStrong"
+              color="danger"
+              accessibilityLabel={t('common:discountLabel', { percent: deal.discountPct })}
+            >
+              {t('common:discount', { percent: deal.discountPct })}
+            </AppText>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -84,6 +95,9 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   deal: { paddingVertical: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { width: 60, height: 60 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedBody: { flex: 1 },
   text: { flex: 1, gap: spacing.xxs },
   figures: { alignItems: 'flex-end' },
+  stackedFigures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

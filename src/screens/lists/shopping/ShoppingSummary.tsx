@@ -25,15 +25,17 @@ export function ShoppingSummary({ items }: { items: ShoppingItem[] }): ReactElem
       <View style={styles.row}>
         <View accessible style={styles.figures}>
           {total > 0 && (
-            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <View testID="shopping-totals" style={styles.totals}>
               <AppText variant="price" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {formatMoney(checkedTotal)}
-              </AppText>{' '}
-              {t('ofTotal', { total: formatMoney(total) })}
-            </AppText>
+              </AppText>
+              <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {t('ofTotal', { total: formatMoney(total) })}
+              </AppText>
+            </View>
           )}
           <AppText
-            variant={total > 0 ? 'caption' : 'bodyStrong'}
+            variant={total > 0 ? 'caption' : 'titleSmall'}
             color="textSecondary"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
@@ -66,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   figures: { flex: 1 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   clearButton: { maxWidth: '50%' },
   track: { height: 6, overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.skeleton },
   fill: { height: '100%', borderRadius: radii.full, backgroundColor: colors.accent },
