@@ -28,6 +28,8 @@ interface CaptureOptions {
 /** Layout events and animations that run in JavaScript give no signal of their end, so this waits a fixed time. */
 async function waitUntilRendered(page: Page): Promise<void> {
   await page.evaluate(async (timeoutMs) => {
+    // A lazy image outside the viewport would never finish decoding.
+    for (const image of document.images) image.loading = 'eager';
     const decodes = [...document.images].map((image) => image.decode());
     // A stalled photo is a state worth capturing.
     await Promise.race([
