@@ -55,6 +55,8 @@ export function isDeletion(operation: Operation): boolean {
 /** True when `operation` must not be sent before `earlierOperation`. */
 export function dependsOn(operation: Operation, earlierOperation: Operation): boolean {
   if (operation.recordId === earlierOperation.recordId) return true;
+  // The server would merge the new watch into the one being deleted, if both are for the same item.
+  if (operation.type === 'createWatchItem') return earlierOperation.type === 'deleteWatchItem';
   return (
     operation.type === 'createShoppingItem' &&
     earlierOperation.type === 'createDeal' &&

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildDeal, buildShoppingItem } from '../../dev/testing/builders';
+import { buildDeal, buildShoppingItem, buildWatch } from '../../dev/testing/builders';
 import { createTestPlatform } from '../../dev/testing/createTestPlatform';
 import {
   buildItemCreation,
@@ -169,6 +169,16 @@ describe('order', () => {
     await outbox.flush();
 
     expect(api.records.shoppingItems).toMatchObject([{ id: itemId, checked: true }]);
+  });
+
+  test('a new watch waits for the deletion of an earlier watch', async () => {
+    const { api, outbox } = await openOutbox();
+    api.addFault('DELETE /watch/:id', { status: 500 });
+    await sendWrite(outbox, { type: 'deleteWatchItem', recordId: randomUUID() });
+
+    await sendWrite(outbox, { type: 'createWatchItem', recordId: randomUUID(), body: buildWatch() });
+
+    expect(api.getRequests('POST /watch')).toEqual([]);
   });
 
   test('later entries follow a post that the server merged into an existing deal', async () => {
