@@ -23,9 +23,11 @@ def build_dequeue_cte(queue: Any) -> CTE:
         .order_by(queue.id)
         .limit(build_literal(BATCH_SIZE))
         .with_for_update(skip_locked=True)
-        .cte("batch")
+        .correlate(None)
     )
-    return delete(queue).where(queue.id == batch.c.id).returning(queue).cte("dequeued")
+    # A queue is usually empty when this is planned. IS TRUE makes PostgreSQL hash the batch instead
+    # of choosing a nested loop, which is quadratic once the queue is long.
+    return delete(queue).where(queue.id.in_(batch).is_(True)).returning(queue).cte("dequeued")
 
 
 FEED_CHANGES = build_dequeue_cte(PendingFeedChange)

@@ -7,7 +7,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from marshmallow import fields, validate
-from sqlalchemy import ARRAY, Select, any_, bindparam, select, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Select, any_, bindparam, select, tuple_
 
 from tagdrop.modules.deals.models import Deal
 from tagdrop.modules.deals.queries import select_deal_fields
@@ -26,6 +26,8 @@ class SortOrder(NamedTuple):
     get_value: Callable[[Row], object]
     # Validates a cursor's value and deal id.
     cursor_field: fields.Tuple
+    # The filters on `column`, which narrow the range of its index.
+    filter_names: tuple[str, ...] = ()
 
 
 def get_discount_rank(deal: Row) -> object:
@@ -37,11 +39,18 @@ PRICE_CURSOR = fields.Tuple((Money(), fields.UUID()))
 RANK_CURSOR = fields.Tuple(
     (fields.Integer(strict=True, validate=validate.Range(-1, 100)), fields.UUID())
 )
+PRICE_FILTERS = ("min_price", "max_price")
 SORT_ORDERS = {
     DealSort.NEWEST: SortOrder(Deal.posted_at, True, itemgetter("postedAt"), TIME_CURSOR),
-    DealSort.DISCOUNT: SortOrder(Deal.discount_rank, True, get_discount_rank, RANK_CURSOR),
-    DealSort.PRICE_ASC: SortOrder(Deal.price, False, itemgetter("price"), PRICE_CURSOR),
-    DealSort.PRICE_DESC: SortOrder(Deal.price, True, itemgetter("price"), PRICE_CURSOR),
+    DealSort.DISCOUNT: SortOrder(
+        Deal.discount_rank, True, get_discount_rank, RANK_CURSOR, ("min_pct",)
+    ),
+    DealSort.PRICE_ASC: SortOrder(
+        Deal.price, False, itemgetter("price"), PRICE_CURSOR, PRICE_FILTERS
+    ),
+    DealSort.PRICE_DESC: SortOrder(
+        Deal.price, True, itemgetter("price"), PRICE_CURSOR, PRICE_FILTERS
+    ),
 }
 FILTERS = {
     "category": Deal.category == any_(bindparam("category", type_=ARRAY(Deal.category.type))),
@@ -67,6 +76,12 @@ def list_deals(device_id: UUID, query: dict[str, Any]) -> Row:
     return build_page(rows, PAGE_SIZE, lambda deal: (order.get_value(deal), deal["id"]))
 
 
+def build_filter(name: str, order: SortOrder) -> ColumnElement[bool]:
+    # IS TRUE keeps PostgreSQL on the sort order's index, where it can stop after one page. With the
+    # filter's index it would sort every match.
+    return FILTERS[name] if name in order.filter_names else FILTERS[name].is_(True)
+
+
 @cache
 def build_statement(sort: DealSort, filter_names: tuple[str, ...], has_cursor: bool) -> Select[Any]:
     """Return the statement for one combination of options, so that each is compiled once."""
@@ -75,7 +90,7 @@ def build_statement(sort: DealSort, filter_names: tuple[str, ...], has_cursor: b
     statement = (
         select(*select_deal_fields())
         .where(Deal.is_listed, Deal.warehouse_id == bindparam("warehouse_id"))
-        .where(*(FILTERS[name] for name in filter_names))
+        .where(*(build_filter(name, order) for name in filter_names))
         .order_by(*(column.desc() if order.is_descending else column for column in key_columns))
         .limit(build_literal(PAGE_SIZE + 1))
     )

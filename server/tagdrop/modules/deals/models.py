@@ -11,6 +11,8 @@ from tagdrop.shared.database import Base
 
 IS_LISTED = text("is_listed")
 DESCRIPTION_WORDS = "regexp_replace(description, '[^[:alnum:]]', ' ', 'g')"
+# No word of a description or a query contains this character.
+WAREHOUSE_LEXEME_PREFIX = "@"
 
 
 class Category(StrEnum):
@@ -95,12 +97,14 @@ class Deal(Base):
             persisted=True,
         )
     )
-    # The item number and the description's words, both as written and stemmed.
+    # The item number and the description's words, both as written and stemmed. A lexeme for the
+    # warehouse lets one index scan match both the words and the area.
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR,
         Computed(
             f"strip(to_tsvector('simple', item_number || ' ' || {DESCRIPTION_WORDS})"
-            f" || to_tsvector('english', {DESCRIPTION_WORDS}))",
+            f" || to_tsvector('english', {DESCRIPTION_WORDS}))"
+            f" || array_to_tsvector(ARRAY['{WAREHOUSE_LEXEME_PREFIX}' || warehouse_id::text])",
             persisted=True,
         ),
         deferred=True,

@@ -60,16 +60,21 @@ class ReceiptLine(Base):
         UniqueConstraint("receipt_id", "position"),
         # The lines of an observation.
         Index(None, "item_number"),
+        # The limit on a device's lines, and its deletion.
+        Index(None, "device_id"),
         # The devices that marked an item as sold by weight.
         Index(
             "ix_receipt_lines_sold_by_weight",
             "item_number",
+            "device_id",
             postgresql_where=text("is_sold_by_weight"),
         ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     receipt_id: Mapped[UUID] = mapped_column(ForeignKey("receipts.id", ondelete="CASCADE"))
+    # A copy of the receipt's, so that one index tells which devices marked an item.
+    device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id", ondelete="CASCADE"))
     position: Mapped[int]
     item_number: Mapped[str]
     description: Mapped[str]

@@ -12,11 +12,11 @@ from tagdrop.modules.observations.models import PriceObservation
 from tagdrop.modules.receipts.models import Receipt, ReceiptLine, ReceiptLineStatus, ReceiptPhoto
 from tagdrop.modules.receipts.rules import (
     BEST_EVIDENCE_FIRST,
-    IS_COMPARABLE_OBSERVATION,
     IS_SOLD_BY_WEIGHT,
     IS_WINDOW_OPEN,
     NET_PRICE,
     compute_refund,
+    is_comparable_observation,
 )
 from tagdrop.modules.receipts.schemas import PriceEvidenceSchema, ReceiptLineSchema, ReceiptSchema
 from tagdrop.modules.warehouses.models import Warehouse
@@ -40,7 +40,7 @@ LOWEST = (
         PriceObservation.deal_id,
         func.max(PriceObservation.observed_at).over().label("last_seen_at"),
     )
-    .where(IS_COMPARABLE_OBSERVATION, ~WEIGHT.c.is_sold_by_weight)
+    .where(is_comparable_observation(Receipt, ReceiptLine.item_number), ~WEIGHT.c.is_sold_by_weight)
     .correlate_except(PriceObservation)
     .order_by(*BEST_EVIDENCE_FIRST)
     .limit(build_literal(1))

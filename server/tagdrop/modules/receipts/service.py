@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from flask import current_app
-from sqlalchemy import delete, exists, func, insert, select, update
+from sqlalchemy import delete, exists, insert, select, update
 
 from tagdrop.modules.devices.records import count_records, delete_record, has_record
 from tagdrop.modules.devices.service import lock_device
@@ -47,8 +47,9 @@ def create_receipt(device_id: UUID, values: dict[str, Any]) -> tuple[Row, bool]:
         )
     )
     attach_photos(receipt_id, device_id, values)
+    shared_values = {**LINE_DEFAULTS, "receipt_id": receipt_id, "device_id": device_id}
     lines = [
-        {"id": uuid4(), **LINE_DEFAULTS, **line, "receipt_id": receipt_id, "position": position}
+        {**shared_values, "id": uuid4(), "position": position, **line}
         for position, line in enumerate(values["lines"])
     ]
     execute(insert(ReceiptLine).values(lines))
@@ -65,12 +66,9 @@ def validate_purchase_date(purchase_date: date, warehouse_id: UUID) -> None:
 
 
 def validate_record_limits(device_id: UUID, new_line_count: int) -> None:
-    line_count = execute(
-        select(func.count()).join_from(Receipt, ReceiptLine).where(Receipt.device_id == device_id)
-    ).scalar_one()
     if (
         count_records(Receipt, device_id) >= MAX_RECEIPTS_PER_DEVICE
-        or line_count + new_line_count > MAX_RECEIPT_LINES_PER_DEVICE
+        or count_records(ReceiptLine, device_id) + new_line_count > MAX_RECEIPT_LINES_PER_DEVICE
     ):
         raise RecordLimitError("You have too many receipts. Delete some old ones to save more.")
 
@@ -104,9 +102,7 @@ def update_line(line_id: UUID, receipt_id: UUID, device_id: UUID, values: dict[s
 
 def get_stored_line(line_id: UUID, receipt_id: UUID, device_id: UUID) -> Row:
     line = fetch_row(
-        select(ReceiptLine)
-        .join(Receipt)
-        .where(ReceiptLine.id == line_id, Receipt.id == receipt_id, Receipt.device_id == device_id)
+        select(ReceiptLine).filter_by(id=line_id, receipt_id=receipt_id, device_id=device_id)
     )
     if line is None:
         raise NotFoundError("receipt_line")

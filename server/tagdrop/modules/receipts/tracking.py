@@ -7,12 +7,12 @@ from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
-    CTE,
     BigInteger,
     ColumnElement,
     Date,
     Delete,
     Insert,
+    Subquery,
     Uuid,
     any_,
     bindparam,
@@ -41,12 +41,12 @@ from tagdrop.modules.observations.models import PriceObservation
 from tagdrop.modules.receipts.models import AlertedPrice, Receipt, ReceiptLine
 from tagdrop.modules.receipts.rules import (
     BEST_EVIDENCE_FIRST,
-    IS_COMPARABLE_OBSERVATION,
     IS_WINDOW_OPEN,
     LOCAL_DATE,
     NET_PRICE,
     NOW,
     compute_refund,
+    is_comparable_observation,
     is_weighed_item,
 )
 from tagdrop.modules.warehouses.models import Warehouse
@@ -67,51 +67,50 @@ class Evaluation(NamedTuple):
     insert_alerts: Insert
 
 
-def select_drops(*scope: ColumnElement[bool]) -> CTE:
-    """Select the lines in `scope` that have a lower price, each with its best observation.
-
-    The caller excludes weighed items, a check that is cheaper on the fewer rows that it keeps.
-    """
-    return (
+def select_drops(*scope: ColumnElement[bool]) -> Subquery:
+    """Select the open lines in `scope` that have a lower price, each with its best observation."""
+    # Unless the lines are materialized, PostgreSQL can join receipts to observations by warehouse
+    # alone, which is quadratic at a busy warehouse.
+    lines = (
         select(
-            ReceiptLine.id.label("line_id"),
-            ReceiptLine.receipt_id,
+            ReceiptLine.id,
             ReceiptLine.item_number,
-            PriceObservation.id.label("observation_id"),
-            PriceObservation.price,
-            PriceObservation.deal_id,
-            compute_refund(NET_PRICE, PriceObservation.price).label("refund"),
+            NET_PRICE.label("net_price"),
+            Receipt.device_id,
+            Receipt.warehouse_id,
+            Receipt.purchase_date,
+            Receipt.claimable_until,
         )
-        .ext(distinct_on(ReceiptLine.id))
         .join_from(Receipt, ReceiptLine)
         .join(Warehouse, Warehouse.id == Receipt.warehouse_id)
-        .join(PriceObservation, IS_COMPARABLE_OBSERVATION)
-        .where(MAY_BE_OPEN, IS_WINDOW_OPEN, *scope)
-        .where(PriceObservation.price < NET_PRICE, ~ReceiptLine.is_sold_by_weight)
-        .order_by(ReceiptLine.id, *BEST_EVIDENCE_FIRST)
-        .cte("drops")
+        .where(MAY_BE_OPEN, IS_WINDOW_OPEN, ~ReceiptLine.is_sold_by_weight, *scope)
+        .cte("open_lines")
+        .prefix_with("MATERIALIZED")
+    )
+    lows = (
+        select(lines.c.id, lines.c.item_number, PriceObservation.price, PriceObservation.deal_id)
+        .ext(distinct_on(lines.c.id))
+        .join_from(lines, PriceObservation, is_comparable_observation(lines.c, lines.c.item_number))
+        .where(PriceObservation.price < lines.c.net_price)
+        .order_by(lines.c.id, *BEST_EVIDENCE_FIRST)
+        .subquery("lows")
+    )
+    return (
+        select(lows.c.id.label("line_id"), lows.c.price, lows.c.deal_id)
+        .where(~is_weighed_item(lows.c.item_number))
+        .subquery("drops")
     )
 
 
 def build_price_drop_insert(*scope: ColumnElement[bool]) -> Insert:
     drops = select_drops(*scope)
-    is_alerted = (
-        select(AlertedPrice.line_id)
-        .where(AlertedPrice.line_id == drops.c.line_id, AlertedPrice.price == drops.c.price)
-        .exists()
-    )
     # The primary key lets only one of two concurrent evaluations record a low, and so alert to it.
     # Both insert in line order, so neither can deadlock the other.
     new_lows = (
         insert(AlertedPrice)
-        .from_select(
-            ["line_id", "price", "deal_id"],
-            select(drops.c.line_id, drops.c.price, drops.c.deal_id)
-            .where(~is_alerted, ~is_weighed_item(drops.c.item_number))
-            .order_by(drops.c.line_id),
-        )
+        .from_select(drops.c.keys(), select(drops).order_by(drops.c.line_id))
         .on_conflict_do_nothing()
-        .returning(AlertedPrice.line_id)
+        .returning(AlertedPrice)
         .cte("new_lows")
     )
     item_name = func.coalesce(
@@ -121,8 +120,8 @@ def build_price_drop_insert(*scope: ColumnElement[bool]) -> Insert:
         "%s dropped from %s to %s. You may get back %s through %s.",
         item_name,
         format_dollars(NET_PRICE),
-        format_dollars(drops.c.price),
-        format_dollars(drops.c.refund),
+        format_dollars(new_lows.c.price),
+        format_dollars(compute_refund(NET_PRICE, new_lows.c.price)),
         format_date(Receipt.claimable_until),
     )
     return build_alert_insert(
@@ -133,11 +132,10 @@ def build_price_drop_insert(*scope: ColumnElement[bool]) -> Insert:
             ref_id=Receipt.id,
             title=format_text("Price drop at %s", Warehouse.name),
             body=body,
-            deal_id=drops.c.deal_id,
-            event_id=format_text("%s/%s", drops.c.line_id, drops.c.observation_id),
+            deal_id=new_lows.c.deal_id,
+            event_id=format_text("%s/%s/%s", *new_lows.c),
         )
-        .join_from(new_lows, drops, drops.c.line_id == new_lows.c.line_id)
-        .join(ReceiptLine, ReceiptLine.id == new_lows.c.line_id)
+        .join_from(new_lows, ReceiptLine, ReceiptLine.id == new_lows.c.line_id)
         .join(Receipt, Receipt.id == ReceiptLine.receipt_id)
         .join(Warehouse, Warehouse.id == Receipt.warehouse_id)
     )
@@ -161,10 +159,11 @@ def build_reminder_insert() -> Insert:
         ~Receipt.is_reminder_sent,
         Receipt.claimable_until <= LOCAL_DATE + build_literal(REMINDER_DAYS),
     )
+    refund = compute_refund(NET_PRICE, drops.c.price)
     totals = (
-        select(drops.c.receipt_id, func.sum(drops.c.refund).label("refund"))
-        .where(~is_weighed_item(drops.c.item_number))
-        .group_by(drops.c.receipt_id)
+        select(ReceiptLine.receipt_id, func.sum(refund).label("refund"))
+        .join_from(drops, ReceiptLine, ReceiptLine.id == drops.c.line_id)
+        .group_by(ReceiptLine.receipt_id)
         .subquery()
     )
     receipts = (

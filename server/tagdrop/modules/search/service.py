@@ -1,9 +1,10 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, func, select
+from sqlalchemy import Text, bindparam, cast, func, select
+from sqlalchemy.dialects.postgresql import TSQUERY
 
-from tagdrop.modules.deals.models import Deal
+from tagdrop.modules.deals.models import WAREHOUSE_LEXEME_PREFIX, Deal
 from tagdrop.modules.deals.queries import select_deal_fields
 from tagdrop.modules.search.terms import Term, correct_terms, format_tsquery, parse_terms
 from tagdrop.modules.warehouses.geography import Coordinates
@@ -13,27 +14,28 @@ from tagdrop.shared.database import Row, build_literal, fetch_rows
 MAX_DEALS_PER_WAREHOUSE = 10
 
 # Stems match "vacuums" to "vacuum", and prefixes match "vac" to it.
-text_query = select(
-    func.to_tsquery(build_literal("english"), bindparam("stem_query", type_=Text)).op("||")(
-        func.to_tsquery(build_literal("simple"), bindparam("prefix_query", type_=Text))
-    )
-).scalar_subquery()
+word_query = func.tsquery_or(
+    func.to_tsquery(build_literal("english"), bindparam("stem_query", type_=Text)),
+    func.to_tsquery(build_literal("simple"), bindparam("prefix_query", type_=Text)),
+)
+warehouse_query = cast(bindparam("warehouse_query", type_=Text), TSQUERY)
+text_query = (
+    select(func.tsquery_and(word_query, warehouse_query))
+    # A query that PostgreSQL reduces to no words would otherwise match every deal in the area.
+    .where(func.numnode(word_query) > build_literal(0))
+    .scalar_subquery()
+)
 newest_first = (Deal.posted_at.desc(), Deal.id.desc())
 matches = (
     select(
-        Deal.id,
+        Deal,
         func.row_number().over(partition_by=Deal.warehouse_id, order_by=newest_first).label("rank"),
     )
-    .where(
-        Deal.is_listed,
-        Deal.warehouse_id == any_(bindparam("warehouse_ids", type_=ARRAY(Uuid))),
-        Deal.search_vector.bool_op("@@")(text_query),
-    )
+    .where(Deal.is_listed, Deal.search_vector.bool_op("@@")(text_query))
     .subquery()
 )
 SELECT_MATCHING_DEALS = (
-    select(*select_deal_fields())
-    .join(matches, matches.c.id == Deal.id)
+    select(*select_deal_fields(matches.c))
     .where(matches.c.rank <= build_literal(MAX_DEALS_PER_WAREHOUSE))
     .order_by(matches.c.rank)
 )
@@ -64,9 +66,10 @@ def search_deals(device_id: UUID, query: str, origin: Coordinates, radius: float
 
 
 def find_deals(device_id: UUID, terms: list[Term], warehouses: list[Row]) -> list[Row]:
+    lexemes = [f"'{WAREHOUSE_LEXEME_PREFIX}{warehouse['id']}'" for warehouse in warehouses]
     parameters = {
         "device_id": device_id,
-        "warehouse_ids": [warehouse["id"] for warehouse in warehouses],
+        "warehouse_query": " | ".join(lexemes),
         "stem_query": format_tsquery(terms, match_prefixes=False),
         "prefix_query": format_tsquery(terms, match_prefixes=True),
     }
