@@ -32,6 +32,10 @@ export class ServerClient {
     return this.server.apiUrl;
   }
 
+  get mediaDirectory(): string {
+    return this.server.environment.MEDIA_DIRECTORY;
+  }
+
   /** A client for a new device, or for `deviceId`. */
   createApiClient(deviceId?: string): ApiClient {
     return new ApiClient(this.apiUrl, deviceId);

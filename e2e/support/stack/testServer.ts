@@ -27,7 +27,7 @@ import { getPreviewUrl, PREVIEW_PORTS } from './previewPorts';
 
 export interface TestServer {
   apiUrl: string;
-  environment: Environment & { DATABASE_URL: string };
+  environment: Environment & { DATABASE_URL: string; MEDIA_DIRECTORY: string };
 }
 
 function startServerProcess(
