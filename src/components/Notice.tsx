@@ -20,7 +20,16 @@ export function Notice({ icon, tone = 'neutral', title, message, children }: Not
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.notice,
+        {
+          backgroundColor: colors[background],
+          borderColor: colors[tone === 'neutral' ? 'border' : background],
+        },
+      ]}
+    >
       <Icon name={icon} color={foreground} />
       <View style={styles.content}>
         {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
@@ -32,7 +41,7 @@ export function Notice({ icon, tone = 'neutral', title, message, children }: Not
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.md, padding: 14, borderRadius: radii.control },
+  notice: { flexDirection: 'row', gap: spacing.md, padding: 13, borderWidth: 1, borderRadius: radii.control },
   content: { flex: 1, gap: spacing.xxs },
   actions: { marginTop: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
