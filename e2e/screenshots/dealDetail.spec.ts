@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, createItemNumber, expect, getDateDaysAgo, test } from '../support';
+import { scanTag } from '../support/scanning';
 
 const LONG_DESCRIPTION = 'Modular outdoor sectional sofa set with fire table and all-weather covers, 12 pc';
 
@@ -41,12 +42,24 @@ test('deal sheets and photo', async ({ app, page, warehouse, contributor }) => {
 
 test('own deal with extreme values and a missing photo', async ({ app, page, warehouse }) => {
   const fields = { description: LONG_DESCRIPTION, price: '9999.97', wasPrice: '9999.99', hasAsterisk: true };
-  const deal = await app.api.postDeal(warehouse, fields);
+  const itemNumber = createItemNumber();
+  for (const [index, price] of ['9999.00', '4999.97', '8999.97'].entries()) {
+    await app.api.postDeal(warehouse, {
+      itemNumber,
+      price,
+      capturedAt: `${getDateDaysAgo(30 - index * 10)}T20:00:00Z`,
+    });
+  }
+  const deal = await app.api.postDeal(warehouse, { ...fields, itemNumber });
   await app.network.failRequests('GET /media/*', 404);
+  await app.network.failRequests('GET /media/*/*', 404);
   await app.open({ home: warehouse, path: `/deal/${deal.id}` });
+  await expect(page.getByRole('heading', { name: LONG_DESCRIPTION })).toBeVisible();
+  await captureScreen(page, 'deal-missing-photo');
+
   await page.getByRole('button', { name: 'Still here' }).click();
   await expect(page.getByText(/^Thanks/)).toBeHidden();
-  await captureScreen(page, 'deal-extreme', { prepare: () => scrollToText(page, LONG_DESCRIPTION) });
+  await captureScreen(page, 'deal-extreme', { prepare: () => scrollToText(page, 'Confirmed') });
   await captureScreen(page, 'deal-own', { prepare: () => scrollToText(page, 'Remove my post') });
 
   await page.getByRole('button', { name: 'Enlarge the photo' }).click();
@@ -100,8 +113,8 @@ test('deal offline', async ({ app, page, warehouse, contributor }) => {
 
 test('deal that has not been sent', async ({ app, page, warehouse }) => {
   const restoreRequests = await app.network.failRequests('POST /deals', 503);
-  await app.open({ home: warehouse, path: '/scan' });
-  await page.getByRole('button', { name: 'Take photo' }).click();
+  await app.open({ home: warehouse });
+  await scanTag(page);
   await page.getByRole('button', { name: 'Publish to Lakeview' }).click();
   await page.getByTestId('deal-card').click();
   await expect(page.getByText('Waiting to be posted')).toBeVisible();

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { RefreshIndicator } from '@/components/RefreshIndicator';
+import { RejectedActions } from '@/components/RejectedActions';
 import { ResourceView } from '@/components/ResourceView';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -35,7 +36,12 @@ export function DealDetailScreen({ navigation, route }: StackScreenProps<'DealDe
   const warehouse = useWarehouse(resource.data?.warehouseId);
 
   function renderFooter(deal: Synced<DealDetails>): ReactElement | null {
-    const { currentDealId } = deal;
+    const { currentDealId, entryId } = deal;
+    if (deal.syncStatus === 'rejected' && entryId !== null) {
+      return (
+        <RejectedActions entryId={entryId} onEdit={() => navigation.navigate('TagReview', { entryId })} />
+      );
+    }
     if (currentDealId !== null) {
       return (
         <Button
@@ -88,7 +94,7 @@ export function DealDetailScreen({ navigation, route }: StackScreenProps<'DealDe
           )
         }
       />
-      <OfflineBanner resource={resource} />
+      {publishedDeal && <OfflineBanner resource={resource} />}
       <ResourceView resource={resource} skeleton={<DealSkeleton />}>
         {(deal) => (deal ? renderDeal(deal) : renderRemoved())}
       </ResourceView>

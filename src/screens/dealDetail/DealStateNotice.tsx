@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { RejectedActions } from '@/components/RejectedActions';
 import { useAgeFormat } from '@/components/useAgeFormat';
 import type { DealDetails } from '@/services/deals';
 import type { Synced } from '@/services/outbox';
@@ -17,7 +15,6 @@ export function DealStateNotice({ deal }: { deal: Synced<DealDetails> }): ReactE
   const { t } = useTranslation('deal');
   const navigation = useNavigation();
   const formatAge = useAgeFormat();
-  const { entryId } = deal;
   const state = getDealState(deal);
   if (state === 'active') return null;
 
@@ -44,19 +41,6 @@ export function DealStateNotice({ deal }: { deal: Synced<DealDetails> }): ReactE
         </Notice>
       );
     case 'rejected':
-      return (
-        <Notice icon="alert-circle" tone="danger" {...text}>
-          {entryId !== null && (
-            <View style={styles.actions}>
-              <RejectedActions
-                entryId={entryId}
-                onEdit={() => navigation.navigate('TagReview', { entryId })}
-              />
-            </View>
-          )}
-        </Notice>
-      );
+      return <Notice icon="alert-circle" tone="danger" {...text} />;
   }
 }
-
-const styles = StyleSheet.create({ actions: { flex: 1 } });

@@ -5,7 +5,8 @@ import { buildWarehouse } from '../../../dev/testing/builders';
 import { createTestPlatform, TEST_POSITION } from '../../../dev/testing/createTestPlatform';
 import { renderApp } from '../../../dev/testing/renderApp';
 
-import { createClusterIndex, getExpansionRegion, getRegionAtZoom, getVisiblePins } from './clusters';
+import { createClusterIndex, getExpansionRegion, getVisiblePins } from './clusters';
+import { getRegionAtZoom, getSurroundingRegion } from './regions';
 
 const PHONE_WIDTH = 390;
 const COUNTRY_REGION = { lat: 39, lng: -98, latDelta: 80, lngDelta: 64 };
@@ -65,7 +66,30 @@ describe('clusters', () => {
   });
 });
 
+describe('regions', () => {
+  test('a position far from every warehouse is shown with the nearest one', () => {
+    const region = getSurroundingRegion({ lat: 44, lng: -120 }, [seattle, portland], PHONE_WIDTH);
+
+    expect(region.lat + region.latDelta / 2).toBeGreaterThan(portland.lat);
+    expect(region.lng - region.lngDelta / 2).toBeLessThan(portland.lng);
+  });
+
+  test('a position on another continent shows the nearest warehouse instead', () => {
+    const region = getSurroundingRegion({ lat: -34, lng: 151 }, [portland], PHONE_WIDTH);
+
+    expect(region).toMatchObject({ lat: portland.lat, lng: portland.lng });
+  });
+});
+
 describe('map', () => {
+  test('selecting a pin moves it above the center of the map', async () => {
+    const { moveMapToRegion } = await renderMap();
+
+    await pressButton('Bellevue, 7 deals');
+
+    expect(moveMapToRegion.mock.lastCall[0].lat).toBeLessThan(bellevue.lat);
+  });
+
   test('a pin shows its deal count', async () => {
     await renderMap();
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +34,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
   const resource = useWarehouses();
   const homeWarehouse = useHomeWarehouse();
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
   const [mode, setMode] = useState<(typeof MODES)[number]>('map');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedWarehouse = resource.data?.find(({ id }) => id === selectedId);
@@ -97,7 +99,8 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
             onSelect={setSelectedId}
           />
         )}
-        {selectedWarehouse && (
+        {/* Losing the connection turns the card into a Sheet, which must not open over another tab. */}
+        {selectedWarehouse && isFocused && (
           <SelectionContainer title={selectedWarehouse.name} onClose={clearSelection}>
             <WarehouseDetails warehouse={selectedWarehouse} onOpenFeed={openFeed} />
           </SelectionContainer>

@@ -17,12 +17,9 @@ import {
   type ClusterIndex,
   createClusterIndex,
   getExpansionRegion,
-  getRegionAtZoom,
   getVisiblePins,
 } from './clusters';
-
-/** About 20 miles across a phone. */
-const METRO_AREA_ZOOM = 10.25;
+import { getSelectionRegion, getSurroundingRegion } from './regions';
 
 interface WarehouseMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -55,7 +52,7 @@ export function WarehouseMap({
   const { position } = usePosition();
   const homeWarehouseId = useHomeWarehouseId();
   const mapRef = useRef<MapHandle>(null);
-  const [initialRegion] = useState(() => getRegionAtZoom(initialCenter, METRO_AREA_ZOOM, width));
+  const [initialRegion] = useState(() => getSurroundingRegion(initialCenter, warehouses, width));
   const [region, setRegion] = useState(initialRegion);
   const index = useClusterIndex(warehouses);
   const pins = getVisiblePins(index, region, width);
@@ -81,6 +78,7 @@ export function WarehouseMap({
       onPress() {
         void selectionAsync();
         onSelect(id);
+        mapRef.current?.moveToRegion(getSelectionRegion(warehouse, region));
       },
     };
   }
@@ -112,7 +110,7 @@ export function WarehouseMap({
       <View style={styles.locateButton}>
         <LocateButton
           onLocated={(center) =>
-            mapRef.current?.moveToRegion(getRegionAtZoom(center, METRO_AREA_ZOOM, width))
+            mapRef.current?.moveToRegion(getSurroundingRegion(center, warehouses, width))
           }
         />
       </View>

@@ -4,8 +4,8 @@ import type { Warehouse } from '@/api/generated';
 import type { MapRegion } from '@/platform/types';
 import type { Coordinates } from '@/utils/distance';
 
-/** In points. At zoom 0 the whole world is one tile wide. */
-const TILE_SIZE = 256;
+import { getRegionAtZoom, getZoom, TILE_SIZE } from './regions';
+
 /** In points: about the width of a pin with its label. */
 const CLUSTER_RADIUS = 56;
 const MAX_CLUSTER_ZOOM = 14;
@@ -47,7 +47,7 @@ export function getVisiblePins(
 ): { clusters: Cluster[]; warehouses: Warehouse[] } {
   const latMargin = latDelta * (0.5 + OVERSCAN_RATIO);
   const lngMargin = lngDelta * (0.5 + OVERSCAN_RATIO);
-  const zoom = Math.floor(Math.log2((360 * mapWidth) / (TILE_SIZE * lngDelta)));
+  const zoom = Math.floor(getZoom(lngDelta, mapWidth));
   const features = index.getClusters(
     [lng - lngMargin, lat - latMargin, lng + lngMargin, lat + latMargin],
     zoom,
@@ -65,12 +65,6 @@ export function getVisiblePins(
     }
   }
   return { clusters, warehouses };
-}
-
-/** A map widens a region to its own aspect ratio. `latDelta` is small so that `zoom` alone sets the scale. */
-export function getRegionAtZoom({ lat, lng }: Coordinates, zoom: number, mapWidth: number): MapRegion {
-  const lngDelta = (360 * mapWidth) / (TILE_SIZE * 2 ** zoom);
-  return { lat, lng, latDelta: lngDelta / 4, lngDelta };
 }
 
 /** A region in which `cluster` splits. The half level keeps rounding by the native map from undoing that. */
