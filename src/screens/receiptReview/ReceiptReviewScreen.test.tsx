@@ -57,6 +57,14 @@ describe('saving', () => {
     expect((await saveReceipt(platform)).lines).toHaveLength(60);
   });
 
+  it("opens the receipt's detail", async () => {
+    await scanReceipt();
+
+    await pressButton(SAVE_LABEL);
+
+    expect(await screen.findByRole('heading', { name: /^Seattle · / })).toBeOnTheScreen();
+  });
+
   it('clears the draft', async () => {
     const platform = await scanReceipt();
     await saveReceipt(platform);
@@ -84,6 +92,27 @@ describe('saving', () => {
     await pressButton('Save the rest');
 
     expect((await waitForBody(platform)).lines).toHaveLength(2);
+  });
+});
+
+describe('the draft', () => {
+  it('gains the lines of an added photo', async () => {
+    const topReceipt = { items: RECEIPT_ITEMS.slice(0, 2) };
+    const platform = await scanReceipt(topReceipt);
+
+    await pressButton('Add photo');
+    await takePhoto(platform, buildReceiptPage(topReceipt), buildReceiptPage());
+
+    expect(await screen.findByText('Greek Yogurt')).toBeOnTheScreen();
+  });
+
+  it('is discarded once confirmed', async () => {
+    await scanReceipt();
+
+    await pressButton('Discard receipt');
+    await pressButton('Yes, discard');
+
+    expect(await screen.findByText('Frame the receipt')).toBeOnTheScreen();
   });
 });
 

@@ -21,8 +21,8 @@ export function PriceFields({ form }: { form: TagForm }): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isClearance = form.price !== null && isClearancePrice(form.price);
-  const hasRoomForBadge =
-    width / fontScale >= MIN_WIDTH_FOR_BADGE && form.values.price.length <= MAX_PRICE_LENGTH_FOR_BADGE;
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_BADGE;
+  const hasRoomForBadge = isWide && form.values.price.length <= MAX_PRICE_LENGTH_FOR_BADGE;
   const clearanceMark = hasRoomForBadge ? (
     <Badge label={t('clearance')} tone="accent" style={styles.badge} />
   ) : (
@@ -43,7 +43,7 @@ export function PriceFields({ form }: { form: TagForm }): ReactElement {
         leading={currencySign}
         trailing={isClearance && clearanceMark}
         style={[styles.price, isClearance && styles.clearancePrice]}
-        containerStyle={[styles.column, hasRoomForBadge && styles.wideColumn]}
+        containerStyle={[styles.column, isWide && styles.wideColumn]}
       />
       <TagTextField
         form={form}
