@@ -1,6 +1,7 @@
 """`new_deal` alerts for a warehouse's subscribers."""
 
-from sqlalchemy import ARRAY, Insert, Uuid, any_, bindparam, case, delete, exists, select
+from sqlalchemy import ARRAY, Insert, Uuid, any_, bindparam, case, delete, exists, select, tuple_
+from sqlalchemy.orm import aliased
 
 from tagdrop.modules.alerts.creation import (
     build_alert_insert,
@@ -16,6 +17,7 @@ from tagdrop.modules.warehouses.models import Warehouse
 from tagdrop.shared.database import build_literal, execute
 
 BATCH_SIZE = 20
+DEAL_IDS = bindparam("deal_ids", type_=ARRAY(Uuid))
 
 # A deal waits for its observations, whose alerts take the place of a subscriber's new_deal alert.
 READY_DEAL_IDS = (
@@ -50,14 +52,14 @@ def build_new_deal_insert() -> Insert:
             ).label("body"),
         )
         .join(Warehouse, Warehouse.id == Deal.warehouse_id)
-        .where(Deal.id == any_(bindparam("deal_ids", type_=ARRAY(Uuid))), Deal.is_listed)
+        .where(Deal.id == any_(DEAL_IDS), Deal.is_listed)
         .cte("new_deals")
         .prefix_with("MATERIALIZED")
     )
-    earlier_alert = Alert.__table__.alias("earlier_alert").c
-    is_already_alerted = exists().where(
-        earlier_alert.deal_id == deals.c.id,
-        earlier_alert.device_id == Subscription.device_id,
+    # NOT IN hashes these few rows once. NOT EXISTS could search each subscriber's inbox.
+    earlier_alert = aliased(Alert)
+    already_alerted = select(earlier_alert.deal_id, earlier_alert.device_id).where(
+        earlier_alert.deal_id == any_(DEAL_IDS),
         earlier_alert.type != build_literal(AlertType.NEW_DEAL),
     )
     return build_alert_insert(
@@ -72,7 +74,10 @@ def build_new_deal_insert() -> Insert:
             event_id=deals.c.id,
         )
         .join_from(deals, Subscription, Subscription.warehouse_id == deals.c.warehouse_id)
-        .where(Subscription.device_id.is_distinct_from(deals.c.posted_by), ~is_already_alerted)
+        .where(
+            Subscription.device_id.is_distinct_from(deals.c.posted_by),
+            tuple_(deals.c.id, Subscription.device_id).not_in(already_alerted),
+        )
     )
 
 

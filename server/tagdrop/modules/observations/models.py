@@ -21,6 +21,8 @@ class PriceObservation(Base):
         CheckConstraint("(source = 'deal') = (deal_id IS NOT NULL)", name="source"),
         # An item's history at a warehouse.
         Index("ix_price_observations_item", "warehouse_id", "item_number", "observed_at"),
+        # A receipt line's lowest price.
+        Index("ix_price_observations_lowest", "warehouse_id", "item_number", "price", "deal_id"),
         # An item's latest regular price at any warehouse.
         Index(
             "ix_price_observations_regular_price",

@@ -11,12 +11,11 @@ from tagdrop.modules.media.storage import THUMBNAIL_SUFFIX, build_url_expression
 from tagdrop.modules.observations.models import PriceObservation
 from tagdrop.modules.receipts.models import Receipt, ReceiptLine, ReceiptLineStatus, ReceiptPhoto
 from tagdrop.modules.receipts.rules import (
-    BEST_EVIDENCE_FIRST,
+    IS_COMPARABLE_OBSERVATION,
     IS_SOLD_BY_WEIGHT,
     IS_WINDOW_OPEN,
     NET_PRICE,
     compute_refund,
-    is_comparable_observation,
 )
 from tagdrop.modules.receipts.schemas import PriceEvidenceSchema, ReceiptLineSchema, ReceiptSchema
 from tagdrop.modules.warehouses.models import Warehouse
@@ -32,6 +31,13 @@ WEIGHT = (
     .offset(build_literal(0))
     .lateral("weight")
 )
+# At the lowest price, a tag photo is better evidence than a receipt, and a recent one is best.
+BEST_EVIDENCE_FIRST = (
+    PriceObservation.price,
+    PriceObservation.deal_id.is_(None),
+    PriceObservation.observed_at.desc(),
+    PriceObservation.id,
+)
 LOWEST = (
     select(
         PriceObservation.price,
@@ -40,7 +46,7 @@ LOWEST = (
         PriceObservation.deal_id,
         func.max(PriceObservation.observed_at).over().label("last_seen_at"),
     )
-    .where(is_comparable_observation(Receipt, ReceiptLine.item_number), ~WEIGHT.c.is_sold_by_weight)
+    .where(IS_COMPARABLE_OBSERVATION, ~WEIGHT.c.is_sold_by_weight)
     .correlate_except(PriceObservation)
     .order_by(*BEST_EVIDENCE_FIRST)
     .limit(build_literal(1))

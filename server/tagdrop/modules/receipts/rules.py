@@ -22,24 +22,13 @@ IS_WINDOW_OPEN = Receipt.claimable_until >= LOCAL_DATE
 # What the shopper has paid per unit, after any claim.
 NET_PRICE = func.coalesce(ReceiptLine.claimed_price, ReceiptLine.paid_price)
 
-# At the lowest price, a tag photo is better evidence than a receipt, and a recent one is best.
-BEST_EVIDENCE_FIRST = (
-    PriceObservation.price,
-    PriceObservation.deal_id.is_(None),
-    PriceObservation.observed_at.desc(),
-    PriceObservation.id,
+IS_COMPARABLE_OBSERVATION = and_(
+    PriceObservation.warehouse_id == Receipt.warehouse_id,
+    PriceObservation.item_number == ReceiptLine.item_number,
+    PriceObservation.observed_on.between(Receipt.purchase_date, Receipt.claimable_until),
+    PriceObservation.deal_id.is_not(None) | (PriceObservation.device_id != Receipt.device_id),
+    is_visible(),
 )
-
-
-def is_comparable_observation(receipt: Any, item_number: Any) -> ColumnElement[bool]:
-    """Return the condition that an observation counts for `item_number` on `receipt`."""
-    return and_(
-        PriceObservation.warehouse_id == receipt.warehouse_id,
-        PriceObservation.item_number == item_number,
-        PriceObservation.observed_on.between(receipt.purchase_date, receipt.claimable_until),
-        PriceObservation.deal_id.is_not(None) | (PriceObservation.device_id != receipt.device_id),
-        is_visible(),
-    )
 
 
 def is_weighed_item(item_number: Any) -> ColumnElement[bool]:

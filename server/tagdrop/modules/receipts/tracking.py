@@ -21,10 +21,11 @@ from sqlalchemy import (
     func,
     null,
     select,
+    true,
     tuple_,
     update,
 )
-from sqlalchemy.dialects.postgresql import distinct_on, insert
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from tagdrop.modules.alerts.creation import (
@@ -40,13 +41,12 @@ from tagdrop.modules.deals.queries import has_status
 from tagdrop.modules.observations.models import PriceObservation
 from tagdrop.modules.receipts.models import AlertedPrice, Receipt, ReceiptLine
 from tagdrop.modules.receipts.rules import (
-    BEST_EVIDENCE_FIRST,
+    IS_COMPARABLE_OBSERVATION,
     IS_WINDOW_OPEN,
     LOCAL_DATE,
     NET_PRICE,
     NOW,
     compute_refund,
-    is_comparable_observation,
     is_weighed_item,
 )
 from tagdrop.modules.warehouses.models import Warehouse
@@ -68,31 +68,24 @@ class Evaluation(NamedTuple):
 
 
 def select_drops(*scope: ColumnElement[bool]) -> Subquery:
-    """Select the open lines in `scope` that have a lower price, each with its best observation."""
-    # Unless the lines are materialized, PostgreSQL can join receipts to observations by warehouse
-    # alone, which is quadratic at a busy warehouse.
-    lines = (
-        select(
-            ReceiptLine.id,
-            ReceiptLine.item_number,
-            NET_PRICE.label("net_price"),
-            Receipt.device_id,
-            Receipt.warehouse_id,
-            Receipt.purchase_date,
-            Receipt.claimable_until,
-        )
-        .join_from(Receipt, ReceiptLine)
-        .join(Warehouse, Warehouse.id == Receipt.warehouse_id)
-        .where(MAY_BE_OPEN, IS_WINDOW_OPEN, ~ReceiptLine.is_sold_by_weight, *scope)
-        .cte("open_lines")
-        .prefix_with("MATERIALIZED")
+    """Select the open lines in `scope` that have a lower price, each with its lowest one."""
+    # One index lookup per line keeps the time linear, however often an item was observed.
+    lowest = (
+        select(PriceObservation.price, PriceObservation.deal_id)
+        .where(IS_COMPARABLE_OBSERVATION, PriceObservation.price < NET_PRICE)
+        .correlate_except(PriceObservation)
+        .order_by(PriceObservation.price, PriceObservation.deal_id)
+        .limit(build_literal(1))
+        .lateral("lowest")
     )
     lows = (
-        select(lines.c.id, lines.c.item_number, PriceObservation.price, PriceObservation.deal_id)
-        .ext(distinct_on(lines.c.id))
-        .join_from(lines, PriceObservation, is_comparable_observation(lines.c, lines.c.item_number))
-        .where(PriceObservation.price < lines.c.net_price)
-        .order_by(lines.c.id, *BEST_EVIDENCE_FIRST)
+        select(ReceiptLine.id, ReceiptLine.item_number, lowest)
+        .join_from(Receipt, ReceiptLine)
+        .join(Warehouse, Warehouse.id == Receipt.warehouse_id)
+        .join(lowest, true())
+        .where(MAY_BE_OPEN, IS_WINDOW_OPEN, ~ReceiptLine.is_sold_by_weight, *scope)
+        # OFFSET 0 leaves the check of other devices' weight marks to the few lines that dropped.
+        .offset(build_literal(0))
         .subquery("lows")
     )
     return (
