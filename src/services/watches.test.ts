@@ -32,6 +32,22 @@ test('watching an item again adds no second row', async () => {
   expect(result.current.list.data).toHaveLength(1);
 });
 
+test('a new watch replaces an expired one, before and after it is sent', async () => {
+  const { platform, result } = await renderOfflineWatches([
+    buildWatch({ itemNumber: '555', status: 'expired' }),
+  ]);
+
+  await act(() => result.current.addWatch({ ...BODY, itemNumber: '555' }));
+  const pendingWatches = result.current.list.data;
+  platform.api.records.watches = [];
+  await act(() => platform.setOffline(false));
+
+  expect(pendingWatches).toMatchObject([{ status: 'watching', syncStatus: 'pending' }]);
+  await waitFor(() =>
+    expect(result.current.list.data).toMatchObject([{ status: 'watching', syncStatus: 'synced' }]),
+  );
+});
+
 test('a watch deleted offline is deleted on the server after a reconnect', async () => {
   const watch = buildWatch();
   const { platform, result } = await renderOfflineWatches([watch]);

@@ -6,6 +6,7 @@ import { applyAlertEntry } from '../overlays/alerts';
 import { applyDealEntry, toDealDetails } from '../overlays/deals';
 import { upsertRecord } from '../overlays/records';
 import { applyShoppingEntry } from '../overlays/shopping';
+import { replaceWatch } from '../overlays/watches';
 import type { SessionCore } from '../session/types';
 
 import { addDealToFeeds, removeDealFromLists } from './dealCache';
@@ -77,7 +78,7 @@ export async function cacheSentEntry(
     case 'createWatchItem':
     case 'deleteWatchItem':
       return updateQuery(queryClient, getWatchesQuery(api).queryKey, (watches) =>
-        watch ? upsertRecord(watches, watch) : removeRecord(watches, recordId),
+        watch ? replaceWatch(watches, watch) : removeRecord(watches, recordId),
       );
     case 'createReceipt':
     case 'deleteReceipt':

@@ -16,11 +16,18 @@ export function findWatch<Watch extends WatchItem>(watches: Watch[], target: Wat
   );
 }
 
+/** Adds `watch` in place of any other watch of its target, as the server does with an expired one. */
+export function replaceWatch(watches: WatchItem[], watch: WatchItem): WatchItem[] {
+  const existingWatch = findWatch(watches, watch);
+  return [watch, ...watches.filter((other) => other !== existingWatch)];
+}
+
 export function applyWatchEntry(watches: WatchItem[], { operation, createdAt }: OutboxEntry): WatchItem[] {
   switch (operation.type) {
     case 'createWatchItem': {
       const { body } = operation;
-      if (findWatch(watches, body)) return watches;
+      const existingWatch = findWatch(watches, body);
+      if (existingWatch && existingWatch.status !== 'expired') return watches;
       const watch: WatchItem = {
         ...body,
         id: operation.recordId,
@@ -31,7 +38,7 @@ export function applyWatchEntry(watches: WatchItem[], { operation, createdAt }: 
         status: 'watching',
         createdAt,
       };
-      return [watch, ...watches];
+      return replaceWatch(watches, watch);
     }
     case 'deleteWatchItem':
       return watches.filter((watch) => watch.id !== operation.recordId);
