@@ -18,7 +18,13 @@ interface MapPinProps {
   variant: PinVariant;
   icon: IconName;
   dealCount: number;
+  /** A warehouse's name, or the number of warehouses in a cluster. */
   label: string;
+}
+
+/** "842", "2.9k" or "13k". */
+function abbreviateCount(count: number): string {
+  return count < 1000 ? String(count) : `${Number((count / 1000).toPrecision(2))}k`;
 }
 
 /** Its text does not scale, because clustering assumes a fixed size. The list shows the same data. */
@@ -31,11 +37,12 @@ export function MapPin({ variant, icon, dealCount, label }: MapPinProps): ReactE
       <View style={[styles.bubble, { backgroundColor: colors[background], borderColor: colors[border] }]}>
         <Icon name={icon} size={13} color={foreground} />
         <AppText variant="bodyStrong" color={foreground} allowFontScaling={false} style={styles.count}>
-          {dealCount.toLocaleString('en-US')}
+          {abbreviateCount(dealCount)}
         </AppText>
       </View>
       <View style={styles.label}>
-        <AppText variant="micro" numberOfLines={1} allowFontScaling={false}>
+        {variant === 'cluster' && <Icon name="storefront-outline" size={11} />}
+        <AppText variant="micro" numberOfLines={1} allowFontScaling={false} style={styles.labelText}>
           {label}
         </AppText>
       </View>
@@ -57,9 +64,13 @@ const useStyles = createThemedStyles((colors) => ({
   count: { fontWeight: '800' },
   label: {
     maxWidth: 104,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingVertical: 1,
     borderRadius: 6,
     backgroundColor: colors.card,
   },
+  labelText: { flexShrink: 1 },
 }));

@@ -106,6 +106,12 @@ describe('map', () => {
     expect(screen.getByRole('button', { name: '2 warehouses, 11 deals. Zoom in' })).toBeOnTheScreen();
   });
 
+  test('a count of 1,000 or more is abbreviated', async () => {
+    await renderMap({ warehouses: [{ ...seattle, activeDealCount: 2936 }] });
+
+    expect(await screen.findByText('2.9k')).toBeOnTheScreen();
+  });
+
   test('panning and selecting do not rebuild the cluster index', async () => {
     await renderMap();
     await screen.findByTestId('map-view');

@@ -85,14 +85,18 @@ export function WarehouseMap({
 
   function createClusterMarker(cluster: Cluster): MapMarker {
     const { lat, lng, warehouseCount, dealCount } = cluster;
-    const label = t('warehouseCount', { count: warehouseCount });
     const deals = t('common:dealCount', { count: dealCount });
     return {
       key: [lat, lng, warehouseCount, dealCount].join(),
       lat,
       lng,
-      accessibilityLabel: t('clusterLabel', { warehouses: label, deals }),
-      content: <MapPin variant="cluster" icon="pricetags" dealCount={dealCount} label={label} />,
+      accessibilityLabel: t('clusterLabel', {
+        warehouses: t('warehouseCount', { count: warehouseCount }),
+        deals,
+      }),
+      content: (
+        <MapPin variant="cluster" icon="pricetags" dealCount={dealCount} label={String(warehouseCount)} />
+      ),
       onPress: () => mapRef.current?.moveToRegion(getExpansionRegion(index, cluster, width)),
     };
   }
