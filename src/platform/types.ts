@@ -17,6 +17,8 @@ export interface Photo {
   uri: string;
   width: number;
   height: number;
+  /** When a library photo was taken, as an ISO 8601 instant, if its metadata says so. */
+  takenAt?: string;
 }
 
 export type PhotoKind = 'tag' | 'receipt';

@@ -96,3 +96,16 @@ it('picks the first maxCount photos when the picker ignores its limit', async ()
     { uri: 'receipt:second' },
   ]);
 });
+
+it.each([
+  ['2026:12:17 14:05:09', new Date(2026, 11, 17, 14, 5, 9).toISOString()],
+  ['0000:00:00 00:00:00', undefined],
+  [undefined, undefined],
+])('dates a library photo whose DateTimeOriginal is %s', async (DateTimeOriginal, expectedTakenAt) => {
+  const assets = [{ uri: 'tag', exif: { DateTimeOriginal } }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  const [photo] = await camera.pickPhotos('tag', 1);
+
+  expect(photo.takenAt).toBe(expectedTakenAt);
+});

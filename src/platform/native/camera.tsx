@@ -37,6 +37,12 @@ function NativeCameraView({ ref, kind, isTorchOn, onReady, onError }: CameraView
   );
 }
 
+/** EXIF stores local time as "YYYY:MM:DD HH:MM:SS". Android reports no offset, so the device's zone applies. */
+function parseExifTime(value: unknown): string | undefined {
+  const time = new Date(String(value).replace(/^(\d{4}):(\d{2}):(\d{2}) /, '$1-$2-$3T'));
+  return Number.isNaN(time.getTime()) ? undefined : time.toISOString();
+}
+
 export const camera: CameraAdapter = {
   View: NativeCameraView,
   getPermission: async () => toPermissionStatus(await Camera.getCameraPermissionsAsync()),
@@ -48,10 +54,13 @@ export const camera: CameraAdapter = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
       orderedSelection: true,
+      exif: true,
     });
     const photos: Photo[] = [];
     // Android's fallback picker ignores selectionLimit. Sequential, because each decode holds a full bitmap.
-    for (const { uri } of assets?.slice(0, maxCount) ?? []) photos.push(await encodePhoto(uri, kind));
+    for (const { uri, exif } of assets?.slice(0, maxCount) ?? []) {
+      photos.push({ ...(await encodePhoto(uri, kind)), takenAt: parseExifTime(exif?.DateTimeOriginal) });
+    }
     return photos;
   },
 };

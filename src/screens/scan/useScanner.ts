@@ -52,7 +52,8 @@ export function useScanner({ navigation, route }: TabScreenProps<'Scan'>): Scann
   }
 
   async function readTag(photo: Photo): Promise<void> {
-    const capturedAt = new Date().toISOString();
+    // An old photo dated today would raise refunds for a price that is no longer on the shelf.
+    const capturedAt = photo.takenAt ?? new Date().toISOString();
     const page = await textRecognizer.recognizeText(photo).catch(() => null);
     const draft = parseTag(page ?? { width: photo.width, height: photo.height, lines: [] });
     if (draft.isReceipt) return refusePhoto('receiptAsTag');

@@ -5,30 +5,35 @@ import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/useNow';
 import { useReceipts } from '@/services/receipts';
 import { useWarehouse } from '@/services/warehouses';
-import { formatShortDate, getCalendarDate } from '@/utils/dates';
+import { formatLongDate, formatShortDate, getCalendarDate } from '@/utils/dates';
 import { formatMoney, isClearancePrice } from '@/utils/money';
 
+import type { TagSource } from './tagSource';
 import { findUndercutPurchase } from './undercutPurchase';
 import type { TagForm } from './useTagForm';
 
 /** What the tag's price means for this shopper. */
-export function PriceNotices({
-  form,
-  isPerPound,
-}: {
-  form: TagForm;
-  isPerPound: boolean;
-}): ReactElement | null {
+export function PriceNotices({ form, source }: { form: TagForm; source: TagSource }): ReactElement | null {
   const { t } = useTranslation('tagReview');
   const { price, values } = form;
   const receipts = useReceipts().data ?? [];
-  const today = getCalendarDate(useNow(), useWarehouse(values.warehouseId)?.timeZone);
+  const { capturedAt, isPerPound } = source;
+  const timeZone = useWarehouse(values.warehouseId)?.timeZone;
+  const today = getCalendarDate(useNow(), timeZone);
+  const capturedOn = capturedAt === undefined ? today : getCalendarDate(Date.parse(capturedAt), timeZone);
   if (price === null) return null;
 
-  const tag = { warehouseId: values.warehouseId, itemNumber: values.itemNumber.trim(), price };
+  const tag = { warehouseId: values.warehouseId, itemNumber: values.itemNumber.trim(), price, capturedOn };
   const purchase = isPerPound ? undefined : findUndercutPurchase(receipts, tag, today);
   return (
     <>
+      {capturedOn < today && (
+        <Notice
+          icon="time-outline"
+          tone="warning"
+          message={t('oldPhoto', { date: formatLongDate(capturedOn) })}
+        />
+      )}
       {purchase && (
         <Notice
           icon="cash-outline"

@@ -9,6 +9,7 @@ import {
 } from '../../../dev/testing/builders';
 import {
   createTestPlatform,
+  TEST_PHOTO,
   TEST_POSITION,
   type TestPlatform,
 } from '../../../dev/testing/createTestPlatform';
@@ -286,5 +287,32 @@ describe('a rejected post', () => {
       capturedAt: rejectedBody.capturedAt,
       description: 'Big skillet',
     });
+  });
+});
+
+describe('a library photo from an earlier day', () => {
+  const takenAt = '2020-03-14T20:00:00.000Z';
+
+  async function pickOldPhoto() {
+    const platform = await renderApp(createTestPlatform(), 'scan');
+    platform.camera.pickPhotos.mockResolvedValue([{ ...TEST_PHOTO, takenAt }]);
+    platform.textRecognizer.recognizeText.mockResolvedValue(buildTagPage({}));
+    await pressButton('Choose from photos');
+    await screen.findByText('Check the tag');
+    return platform;
+  }
+
+  it('shows its date', async () => {
+    await pickOldPhoto();
+
+    expect(screen.getByText(/This photo is from Mar 14, 2020/)).toBeOnTheScreen();
+  });
+
+  it('is posted with the time at which it was taken', async () => {
+    const platform = await pickOldPhoto();
+
+    await userEvent.press(getPublishButton());
+
+    expect(await waitForBodies(platform)).toMatchObject([{ capturedAt: takenAt }]);
   });
 });

@@ -53,7 +53,7 @@ function TagReview({ source }: { source: TagSource }): ReactElement {
         )}
         <TagPhoto uri={source.photoUri} canRetake={!rejection} />
         <PriceFields form={form} />
-        <PriceNotices form={form} isPerPound={source.isPerPound} />
+        <PriceNotices form={form} source={source} />
         <TagTextField form={form} name="itemNumber" inputMode="numeric" />
         <TagTextField form={form} name="description" autoCapitalize="sentences" />
         <TagOptions form={form} />

@@ -6,7 +6,13 @@ function getRefund(lineOverrides = {}, tagOverrides = {}) {
   const receipt = buildReceipt({
     lines: [buildReceiptLine({ itemNumber: '555', paidPrice: '20.00', ...lineOverrides })],
   });
-  const tag = { warehouseId: WAREHOUSE_ID, itemNumber: '0555', price: 1697, ...tagOverrides };
+  const tag = {
+    warehouseId: WAREHOUSE_ID,
+    itemNumber: '0555',
+    price: 1697,
+    capturedOn: getDateDaysAgo(0),
+    ...tagOverrides,
+  };
   return findUndercutPurchase([receipt], tag, getDateDaysAgo(0))?.refund;
 }
 
@@ -25,6 +31,7 @@ it('yields no refund at another warehouse', () => {
 it.each([
   ['a line sold by weight', { isSoldByWeight: true }, {}],
   ['a line past its claim window', { claimableUntil: getDateDaysAgo(1) }, {}],
+  ['a photo from before the purchase', {}, { capturedOn: getDateDaysAgo(6) }],
   ['an equal price', {}, { price: 2000 }],
   ['a price of 0.00', {}, { price: 0 }],
 ])('ignores %s', (_name, lineOverrides, tagOverrides) => {

@@ -1,11 +1,13 @@
 import type { Receipt, ReceiptLine } from '@/api/generated';
 import { normalizeItemNumber } from '@/services/deals';
+import type { CalendarDate } from '@/utils/dates';
 import { toCents, type Cents } from '@/utils/money';
 
 interface ScannedTag {
   warehouseId: string;
   itemNumber: string;
   price: Cents;
+  capturedOn: CalendarDate;
 }
 
 export interface UndercutPurchase {
@@ -30,6 +32,7 @@ export function findUndercutPurchase(
   if (tag.price === 0) return undefined;
   const itemNumber = normalizeItemNumber(tag.itemNumber);
   return receipts
+    .filter((receipt) => receipt.purchaseDate <= tag.capturedOn)
     .flatMap((receipt) => receipt.lines.map((line) => ({ receipt, line })))
     .filter(({ line }) => line.itemNumber === itemNumber && !line.isSoldByWeight)
     .filter(({ line }) => line.claimableUntil >= today && getNetPrice(line) > tag.price)
