@@ -42,9 +42,11 @@ function getClaimPhotoUrls(receipt: Receipt): string[] {
 
 /** Downloads the missing photos of the cached receipts and deletes every other kept photo. */
 export async function syncReceiptMedia(context: SessionCore, signal?: AbortSignal): Promise<void> {
-  const { api, platform, queryClient } = context;
+  const { api, cachePersistence, platform, queryClient } = context;
   const receipts = queryClient.getQueryData(getReceiptsQuery(api).queryKey);
   if (!receipts) return;
+  // A cold start reads the stored receipts, so the files must not change before those do.
+  await cachePersistence.waitUntilSaved();
   const urlsByFileName = new Map(
     receipts.flatMap(getClaimPhotoUrls).map((url) => [getMediaFileName(url), url]),
   );
