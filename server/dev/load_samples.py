@@ -79,6 +79,8 @@ class SampleLoader:
             "purchaseDate": (today - timedelta(days=receipt["daysAgo"])).isoformat(),
             "lines": receipt["lines"],
         }
+        if "photoPath" in receipt:
+            body["imageUrl"] = device.upload_photo(Path(receipt["photoPath"]))
         device.send_request("POST", "/receipts", json=body)
 
     def create_watches(self) -> None:
