@@ -10,6 +10,7 @@ import { getLineName } from '@/components/receiptNames';
 import { useClaimAction } from '@/components/useClaimAction';
 import { useSaveAction } from '@/components/useSaveAction';
 import { useReceiptActions } from '@/services/receipts';
+import { formatMoney } from '@/utils/money';
 
 interface LineActionsSheetProps {
   receiptId: string;
@@ -53,11 +54,19 @@ export function LineActionsSheet({ receiptId, line, onEdit, onClose }: LineActio
             }}
           />
         ) : null}
-        {line.status === 'dropped' && (
-          <ChoiceRow icon="checkmark-circle-outline" title={t('claim.action')} onPress={claim} />
+        {line.refundAmount !== null && (
+          <ChoiceRow
+            icon="checkmark-circle-outline"
+            title={t('claim.confirm', { amount: formatMoney(line.refundAmount) })}
+            onPress={claim}
+          />
         )}
-        {line.claimedPrice !== null && (
-          <ChoiceRow icon="arrow-undo-outline" title={t('line.unclaim')} onPress={unclaim} />
+        {line.claimedAmount !== null && (
+          <ChoiceRow
+            icon="arrow-undo-outline"
+            title={t('line.unclaim', { amount: formatMoney(line.claimedAmount) })}
+            onPress={unclaim}
+          />
         )}
         <ChoiceRow icon="create-outline" title={t('line.edit')} onPress={onEdit} />
       </RowGroup>

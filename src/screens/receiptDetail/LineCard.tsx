@@ -25,6 +25,7 @@ interface LineCardProps {
 export function LineCard({ line, group, timeZone, today, onPress }: LineCardProps): ReactElement {
   const { t } = useTranslation(['receipts', 'common']);
   const isCompared = group !== 'unsent' && !line.isSoldByWeight;
+  const paidPrice = formatMoney(line.paidPrice);
   const lastSeenDate = getLastSeenDate(line, timeZone);
 
   function describeLastSeen(date: CalendarDate): string {
@@ -51,10 +52,15 @@ export function LineCard({ line, group, timeZone, today, onPress }: LineCardProp
         {facts.filter(Boolean).join(' · ')}
       </AppText>
       <View style={styles.prices}>
-        <LabeledPrice label={t(line.quantity > 1 ? 'line.paidEach' : 'line.paid')} price={line.paidPrice} />
-        {line.claimedPrice !== null && <LabeledPrice label={t('line.claimedAt')} price={line.claimedPrice} />}
+        <LabeledPrice
+          label={t('line.paid')}
+          price={line.quantity > 1 ? t('line.unitPrice', { price: paidPrice }) : paidPrice}
+        />
+        {line.claimedPrice !== null && (
+          <LabeledPrice label={t('line.claimedAt')} price={formatMoney(line.claimedPrice)} />
+        )}
         {isCompared && group !== 'claimed' && lastSeenDate !== null && (
-          <LabeledPrice label={t('line.lowestSeen')} price={line.lowestSeenPrice} />
+          <LabeledPrice label={t('line.lowestSeen')} price={formatMoney(line.lowestSeenPrice)} />
         )}
         {isCompared && group !== 'claimed' && lastSeenDate === null && (
           <AppText variant="caption" color="textSecondary">
@@ -98,21 +104,21 @@ function LineOutcome({ line, group }: Pick<LineCardProps, 'line' | 'group'>): Re
 function LabeledPrice({ label, price }: { label: string; price: string }): ReactElement {
   return (
     <AppText variant="caption" color="textSecondary">
-      {label} <AppText variant="captionStrong">{formatMoney(price)}</AppText>
+      {label} <AppText variant="captionStrong">{price}</AppText>
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexBasis: 110 },
+  card: { paddingVertical: spacing.md, gap: spacing.xxs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexBasis: 104 },
   prices: {
-    marginTop: 6,
+    marginTop: spacing.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.lg,
     rowGap: spacing.xxs,
   },
-  reopened: { marginTop: 6 },
+  reopened: { marginTop: spacing.xs },
 });

@@ -126,7 +126,7 @@ describe('claims', () => {
     const platform = await renderReceipt([buildDroppedLine()]);
 
     await pressButton(/Olive Oil/);
-    await pressButton('Mark as claimed');
+    await pressButton('Mark $3.03 as claimed');
 
     await waitFor(() => expect(getStoredLine(platform).claimedPrice).toBe('16.97'));
   });
@@ -135,7 +135,7 @@ describe('claims', () => {
     await renderReceipt([buildDroppedLine(CLAIM)]);
 
     await pressButton(/Olive Oil/);
-    await pressButton('Mark as not claimed');
+    await pressButton('Undo the $3.03 claim');
 
     expect(await screen.findByText('+$3.03')).toBeOnTheScreen();
   });
@@ -144,7 +144,7 @@ describe('claims', () => {
     const platform = await renderReceipt([buildDroppedLine()]);
     platform.api.addFault(LINE_ROUTE, { status: 422, code: 'validation_failed' }, 1);
     await pressButton(/Olive Oil/);
-    await pressButton('Mark as claimed');
+    await pressButton('Mark $3.03 as claimed');
 
     await pressButton('Retry');
 
@@ -214,7 +214,9 @@ describe('options', () => {
     await pressButton('Photos and options');
     await pressButton('Receipt photo 2');
 
-    expect(await screen.findByRole('button', { name: /zoom in/i })).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Receipt photo 2')).toHaveProp('source', [
+      expect.objectContaining({ uri: expect.stringContaining('bottom') }),
+    ]);
   });
 
   test('deletion warns of an unclaimed refund', async () => {
@@ -251,7 +253,7 @@ describe('unsent and missing receipts', () => {
   test('a pending receipt says that tracking has not started', async () => {
     await saveScannedReceipt('network');
 
-    expect(await screen.findByText(/Tracking starts as soon as it's sent/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Tracking starts once it's sent/)).toBeOnTheScreen();
     expect(screen.queryByText('No price reported yet')).toBeNull();
   });
 
@@ -272,7 +274,7 @@ describe('unsent and missing receipts', () => {
 
     await pressButton('See your receipts');
 
-    expect(await screen.findByText('Get money back when prices drop')).toBeOnTheScreen();
+    expect(await screen.findByText('Track what you paid')).toBeOnTheScreen();
   });
 
   test('an uncached receipt explains itself offline', async () => {

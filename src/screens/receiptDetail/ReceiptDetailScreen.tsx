@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Receipt } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -58,9 +58,16 @@ export function ReceiptDetailScreen({ navigation, route }: StackScreenProps<'Rec
           <Notice icon="alert-circle-outline" tone="warning" message={t('detail.unverified')} />
         )}
         <LineSections receipt={receipt} isUnsent={isUnsent} isEditable={!isCreationRejected} />
-        <AppText variant="caption" color="textSecondary" style={styles.disclaimer}>
-          {t('detail.disclaimer')}
-        </AppText>
+        {!isCreationRejected && (
+          <View style={styles.notes}>
+            <AppText variant="captionStrong" color="textSecondary" style={styles.note}>
+              {t('detail.editHint')}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" style={styles.note}>
+              {t('detail.disclaimer')}
+            </AppText>
+          </View>
+        )}
       </ScrollBody>
     );
   }
@@ -80,4 +87,7 @@ export function ReceiptDetailScreen({ navigation, route }: StackScreenProps<'Rec
   );
 }
 
-const styles = StyleSheet.create({ disclaimer: { padding: spacing.sm, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  notes: { padding: spacing.sm, gap: spacing.sm },
+  note: { textAlign: 'center' },
+});

@@ -33,15 +33,20 @@ export function RefundCard({ receipt, isUnsent }: RefundCardProps): ReactElement
   const { claimableTotal, claimedTotal } = getRefundTotals(receipt.lines);
   const openStatus = isUnsent ? 'pending' : 'tracking';
   const status = isOpen ? openStatus : 'expired';
+  const pendingBadge = receipt.syncStatus === 'pending' && (
+    <SyncBadge syncStatus="pending" style={styles.badge} />
+  );
 
   return (
     <Card style={styles.card}>
-      {receipt.syncStatus === 'pending' && <SyncBadge syncStatus="pending" style={styles.badge} />}
       {claimableTotal > 0 || claimedTotal > 0 ? (
         <View accessible>
-          <AppText variant="caption" color="textSecondary">
-            {t(claimableTotal > 0 ? 'mayGetBack' : 'summary.claimed')}
-          </AppText>
+          <View style={styles.splitRow}>
+            <AppText variant="caption" color="textSecondary">
+              {t(claimableTotal > 0 ? 'mayGetBack' : 'summary.claimed')}
+            </AppText>
+            {pendingBadge}
+          </View>
           <AppText
             variant="priceLarge"
             color={claimableTotal > 0 ? 'accent' : 'text'}
@@ -63,7 +68,10 @@ export function RefundCard({ receipt, isUnsent }: RefundCardProps): ReactElement
             size={44}
           />
           <View style={styles.statusText}>
-            <AppText variant="titleSmall">{t(`summary.${status}Title`)}</AppText>
+            <View style={styles.splitRow}>
+              <AppText variant="titleSmall">{t(`summary.${status}Title`)}</AppText>
+              {pendingBadge}
+            </View>
             <AppText variant="caption" color="textSecondary">
               {t(`summary.${status}Message`)}
             </AppText>
@@ -73,7 +81,7 @@ export function RefundCard({ receipt, isUnsent }: RefundCardProps): ReactElement
       <View style={styles.track}>
         <View style={[styles.fill, !isOpen && styles.closedFill, { width: `${100 * elapsedFraction}%` }]} />
       </View>
-      <View accessible style={styles.deadline}>
+      <View accessible style={styles.splitRow}>
         <AppText variant="caption" color="textSecondary">
           {t(isOpen ? 'window.ends' : 'window.ended', { date: formatShortDate(receipt.claimableUntil) })}
         </AppText>
@@ -89,13 +97,14 @@ export function RefundCard({ receipt, isUnsent }: RefundCardProps): ReactElement
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.sm },
-  badge: { alignSelf: 'flex-start' },
+  // Every edit is pending for a moment, so the badge must not change the row's height.
+  badge: { alignSelf: 'center', marginVertical: -spacing.xs },
   status: { marginBottom: spacing.xs, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  statusText: { flex: 1, gap: spacing.xxs },
+  statusText: { flex: 1, gap: spacing.xs },
   track: { height: 8, overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.inset },
   fill: { minWidth: 8, height: '100%', borderRadius: radii.full, backgroundColor: colors.accent },
   closedFill: { backgroundColor: colors.skeleton },
-  deadline: {
+  splitRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Receipt } from '@/api/generated';
-import { Notice } from '@/components/Notice';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { RejectedActions } from '@/components/RejectedActions';
+import { SyncBadge } from '@/components/SyncBadge';
 import { getLineName } from '@/components/receiptNames';
 import type { OutboxEntry } from '@/services/outbox';
+import { spacing } from '@/theme';
 
 import { EditLineSheet } from './EditLineSheet';
 
@@ -17,16 +21,18 @@ interface RejectedEntryNoticeProps {
 }
 
 export function RejectedEntryNotice({ receipt, entry }: RejectedEntryNoticeProps): ReactElement | null {
-  const { t } = useTranslation(['receipts', 'common']);
+  const { t } = useTranslation('receipts');
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
   const { id: entryId, operation, rejection } = entry;
   if (rejection === null) return null;
 
   const renderNotice = (message: string, onEdit?: () => void): ReactElement => (
-    <Notice icon="alert-circle" tone="danger" title={t('common:sync.rejected')} message={message}>
+    <Card style={styles.card}>
+      <SyncBadge syncStatus="rejected" style={styles.badge} />
+      <AppText aria-live="polite">{message}</AppText>
       <RejectedActions entryId={entryId} onEdit={onEdit} />
-    </Notice>
+    </Card>
   );
 
   if (operation.type === 'createReceipt') {
@@ -52,3 +58,5 @@ export function RejectedEntryNotice({ receipt, entry }: RejectedEntryNoticeProps
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md }, badge: { alignSelf: 'flex-start' } });

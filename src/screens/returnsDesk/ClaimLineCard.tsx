@@ -27,7 +27,7 @@ export function ClaimLineCard({ line }: { line: ReceiptLine }): ReactElement {
       <Divider />
       <View style={styles.figures}>
         <Figure
-          label={t(line.quantity > 1 ? 'line.paidEach' : 'line.paid')}
+          label={t(line.quantity > 1 ? 'desk.paidPerItem' : 'line.paid')}
           value={formatMoney(line.paidPrice)}
         />
         {line.claimedPrice !== null && (
@@ -56,14 +56,14 @@ interface FigureProps {
 function Figure({ label, value, isTotal = false }: FigureProps): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      <AppText variant={isTotal ? 'title' : 'bodyLarge'} color={isTotal ? 'text' : 'textSecondary'}>
+      <AppText variant={isTotal ? 'titleSmall' : 'bodyLarge'} color={isTotal ? 'text' : 'textSecondary'}>
         {label}
       </AppText>
       <AppText
-        variant={isTotal ? 'priceLarge' : 'price'}
+        variant="price"
         color={isTotal ? 'accent' : 'text'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={[styles.value, !isTotal && styles.largeValue]}
+        style={[styles.value, isTotal ? styles.totalValue : styles.plainValue]}
       >
         {value}
       </AppText>
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
   figures: { gap: spacing.xs },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   value: { marginLeft: 'auto' },
-  largeValue: { fontSize: 24, lineHeight: 30 },
+  plainValue: { fontSize: 24, lineHeight: 30 },
+  totalValue: { fontSize: 28, lineHeight: 34 },
 });

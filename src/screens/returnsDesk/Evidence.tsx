@@ -17,13 +17,22 @@ interface EvidenceProps {
 
 export function Evidence({ evidence, lineName }: EvidenceProps): ReactElement {
   const { t } = useTranslation('receipts', { keyPrefix: 'desk' });
-  const isTag = evidence.source === 'deal';
   return (
     <>
-      <View accessible style={styles.source}>
-        <IconTile name={isTag ? 'pricetag-outline' : 'receipt-outline'} />
-        <View style={styles.text}>
-          <AppText variant="titleSmall">{t(isTag ? 'tagSource' : 'receiptSource')}</AppText>
+      <View style={styles.source}>
+        {evidence.photoUrl === null ? (
+          <IconTile name="receipt-outline" size={48} />
+        ) : (
+          <ReceiptPhotoButton
+            url={evidence.photoUrl}
+            description={t('tagPhoto', { name: lineName })}
+            style={styles.photo}
+          />
+        )}
+        <View accessible style={styles.text}>
+          <AppText variant="titleSmall">
+            {t(evidence.source === 'deal' ? 'tagSource' : 'receiptSource')}
+          </AppText>
           <AppText variant="bodyLarge" color="textSecondary">
             {t('seenOn', { date: formatLongDate(evidence.observedOn) })}
           </AppText>
@@ -32,19 +41,12 @@ export function Evidence({ evidence, lineName }: EvidenceProps): ReactElement {
       {evidence.dealStatus === 'sold_out' && (
         <Notice icon="alert-circle-outline" tone="warning" message={t('soldOut')} />
       )}
-      {evidence.photoUrl !== null && (
-        <ReceiptPhotoButton
-          url={evidence.photoUrl}
-          description={t('tagPhoto', { name: lineName })}
-          style={styles.photo}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-  photo: { width: '100%', aspectRatio: 4 / 3 },
+  source: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  text: { flexGrow: 1, flexBasis: 120 },
+  photo: { width: 108, height: 88 },
 });

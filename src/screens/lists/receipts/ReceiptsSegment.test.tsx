@@ -27,7 +27,7 @@ function renderList(receipts) {
 describe('groupReceipts', () => {
   const buildDroppedReceipt = (id) => buildReceipt({ id, lines: [buildDroppedLine()] });
 
-  test('orders the sections as claimable, tracking and past', () => {
+  test('orders the sections as claimable, recent and past', () => {
     const receipts = [
       buildReceipt({ id: 'closed' }),
       buildReceipt({ id: 'open' }),
@@ -36,7 +36,7 @@ describe('groupReceipts', () => {
 
     const rows = groupReceipts(receipts, ({ id }) => id !== 'closed');
 
-    expect(rows.map(({ id }) => id)).toEqual(['claimable', 'refund', 'tracking', 'open', 'past', 'closed']);
+    expect(rows.map(({ id }) => id)).toEqual(['claimable', 'refund', 'recent', 'open', 'past', 'closed']);
   });
 
   test('puts the refund with the nearest deadline first', () => {

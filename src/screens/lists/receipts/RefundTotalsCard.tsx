@@ -46,5 +46,5 @@ export function RefundTotalsCard({ totals, onScan }: RefundTotalsCardProps): Rea
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.xs, gap: spacing.md },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
-  claimedFigure: { gap: spacing.sm },
+  claimedFigure: { alignItems: 'flex-end', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { Receipt } from '@/api/generated';
 
 export interface SectionHeader {
-  id: 'claimable' | 'tracking' | 'past';
+  id: 'claimable' | 'recent' | 'past';
 }
 
 export function isSectionHeader(row: SectionHeader | Receipt): row is SectionHeader {
@@ -13,12 +13,12 @@ export function groupReceipts<Row extends Receipt>(
   receipts: Row[],
   isWindowOpen: (receipt: Row) => boolean,
 ): (SectionHeader | Row)[] {
-  const sections: Record<SectionHeader['id'], Row[]> = { claimable: [], tracking: [], past: [] };
+  const sections: Record<SectionHeader['id'], Row[]> = { claimable: [], recent: [], past: [] };
   for (const receipt of receipts) {
     if (receipt.lines.some(({ status }) => status === 'dropped')) sections.claimable.unshift(receipt);
-    else sections[isWindowOpen(receipt) ? 'tracking' : 'past'].push(receipt);
+    else sections[isWindowOpen(receipt) ? 'recent' : 'past'].push(receipt);
   }
-  return (['claimable', 'tracking', 'past'] as const).flatMap((id) =>
+  return (['claimable', 'recent', 'past'] as const).flatMap((id) =>
     sections[id].length > 0 ? [{ id }, ...sections[id]] : [],
   );
 }
