@@ -6,10 +6,11 @@ import { PhotoChoosers } from './fakes/PhotoChoosers';
 import { SafeAreaOverride } from './fakes/SafeAreaOverride';
 import { createPreviewPlatform } from './fakes/createPreviewPlatform';
 import { DeviceSwitch, prepareDevice } from './fakes/deviceSwitch';
-import { NotificationBanner } from './fakes/notifications';
+import { NotificationBanner, openNotificationUrl } from './fakes/notifications';
 import { readSettings } from './fakes/settings';
 
-const { safeAreaInsets, showControls } = readSettings();
+const { notificationUrl, safeAreaInsets, showControls } = readSettings();
+if (notificationUrl) openNotificationUrl(notificationUrl);
 
 const platformPromise = createPreviewPlatform().then(async (platform) => {
   await prepareDevice(platform);

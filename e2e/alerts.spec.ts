@@ -90,6 +90,16 @@ test('a notification tap from a cold start opens its deal above the feed', async
   await expect(page.getByRole('tab', { name: 'Feed', selected: true })).toBeVisible();
 });
 
+test('a notification tap in the open app opens its deal', async ({ app, page, warehouse, contributor }) => {
+  await app.api.updateDevice({ subscribedWarehouseIds: [warehouse.id] });
+  await Promise.all([waitForSocket(page), app.open({ home: warehouse, showControls: true })]);
+  await contributor.postDeal(warehouse, { description: 'Oak chair' });
+
+  await pressButton(page, 'Notification: New deal at Lakeview');
+
+  await expect(page.getByRole('heading', { name: 'Oak chair' })).toBeVisible();
+});
+
 test('an alert for a removed post says that the post is gone', async ({
   app,
   page,

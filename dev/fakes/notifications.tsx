@@ -1,21 +1,24 @@
-import { createListeners } from '@/platform/listeners';
 import type { LocalNotification, NotificationAdapter } from '@/platform/types';
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
 
 import { PANEL_STYLE } from './overlayStyles';
 import { createFakePermission } from './permissions';
-import { readSettings } from './settings';
 
 const BANNER_DURATION_MS = 5000;
 
 const permission = createFakePermission('notifications');
-const openListeners = createListeners<string>();
 const useBannerStore = create<{ notification: LocalNotification | null }>(() => ({ notification: null }));
 let bannerTimer: ReturnType<typeof setTimeout> | undefined;
 
 function hideBanner(): void {
   useBannerStore.setState({ notification: null });
+}
+
+/** In a browser, React Navigation reads links from the address bar only, and never from the adapter. */
+export function openNotificationUrl(url: string): void {
+  history.replaceState(null, '', url.replace('tagdrop://', '/'));
+  dispatchEvent(new PopStateEvent('popstate'));
 }
 
 export const fakeNotifications: NotificationAdapter = {
@@ -28,8 +31,8 @@ export const fakeNotifications: NotificationAdapter = {
     bannerTimer = setTimeout(hideBanner, BANNER_DURATION_MS);
   },
   dismissNotifications: async () => hideBanner(),
-  getInitialUrl: async () => readSettings().notificationUrl,
-  onOpen: openListeners.add,
+  getInitialUrl: async () => null,
+  onOpen: () => () => undefined,
 };
 
 export function NotificationBanner(): ReactElement | null {
@@ -42,7 +45,7 @@ export function NotificationBanner(): ReactElement | null {
       style={{ ...PANEL_STYLE, top: 8, left: 8, right: 8, padding: 12, textAlign: 'left' }}
       onClick={() => {
         hideBanner();
-        openListeners.emit(notification.url);
+        openNotificationUrl(notification.url);
       }}
     >
       <strong style={{ display: 'block' }}>{notification.title}</strong>

@@ -53,6 +53,15 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a notification tap opens its record through the adapter', async () => {
+  const deal = buildDeal({ description: 'Oak chair' });
+  const platform = await renderInbox({ deals: [deal] });
+
+  await act(() => platform.openNotification(`tagdrop://deal/${deal.id}`));
+
+  expect(await screen.findByRole('heading', { name: 'Oak chair' })).toBeOnTheScreen();
+});
+
 test('a pushed alert appears in the open inbox', async () => {
   const platform = await renderInbox();
 
