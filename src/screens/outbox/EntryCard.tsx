@@ -13,7 +13,8 @@ import { useAgeFormat } from '@/components/useAgeFormat';
 import { useOutboxEntry, type OutboxEntry } from '@/services/outbox';
 import { spacing } from '@/theme';
 
-import { describeRejection, describeSubject } from './describeEntry';
+import { DiscardEntryButton } from './DiscardEntryButton';
+import { describeRejection, describeSubject, getOperationIcon } from './describeEntry';
 
 const PHOTO_SIZE = 56;
 
@@ -39,7 +40,7 @@ export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
         {photoUri ? (
           <PhotoView uri={photoUri} style={styles.photo} />
         ) : (
-          <IconTile name="create-outline" tone="neutral" size={PHOTO_SIZE} />
+          <IconTile name={getOperationIcon(operation)} size={PHOTO_SIZE} />
         )}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{subject || action}</AppText>
@@ -48,11 +49,10 @@ export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
           </AppText>
           <SyncBadge syncStatus={rejection ? 'rejected' : 'pending'} />
         </View>
+        {!rejection && entry.failureCount > 0 && <DiscardEntryButton entryId={entryId} />}
       </View>
       {rejection && <AppText color="danger">{describeRejection(rejection)}</AppText>}
-      {(rejection || entry.failureCount > 0) && (
-        <RejectedActions entryId={entryId} onEdit={rejection ? getEditHandler() : undefined} />
-      )}
+      {rejection && <RejectedActions entryId={entryId} onEdit={getEditHandler()} />}
     </Card>
   );
 }

@@ -50,8 +50,11 @@ test('Edit reopens the form with the values of the rejected deal', async () => {
   expect(await screen.findByDisplayValue('Patio Heater')).toBeOnTheScreen();
 });
 
-test('a confirmed discard removes the entry', async () => {
-  await openOutboxWithFailedDeal(VALIDATION_FAULT);
+test.each([
+  ['rejected', VALIDATION_FAULT],
+  ['pending', { status: 500 }],
+])('a confirmed discard removes a %s entry', async (_status, fault) => {
+  await openOutboxWithFailedDeal(fault);
   await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
   await userEvent.press(screen.getByRole('button', { name: 'Yes, discard' }));

@@ -1,8 +1,32 @@
+import type { IconName } from '@/components/Icon';
 import { i18next } from '@/i18n';
-import type { Operation } from '@/outbox/operations';
+import type { Operation, OperationType } from '@/outbox/operations';
 import type { Rejection } from '@/services/outbox';
 import { formatShortDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
+
+const OPERATION_ICONS: Record<OperationType, IconName> = {
+  createDeal: 'pricetag-outline',
+  deleteDeal: 'pricetag-outline',
+  reportDeal: 'flag-outline',
+  markDealSoldOut: 'pricetag-outline',
+  confirmDeal: 'pricetag-outline',
+  createShoppingItem: 'cart-outline',
+  updateShoppingItem: 'cart-outline',
+  deleteShoppingItem: 'cart-outline',
+  createWatchItem: 'eye-outline',
+  deleteWatchItem: 'eye-off-outline',
+  createReceipt: 'receipt-outline',
+  updateReceiptLine: 'receipt-outline',
+  deleteReceipt: 'receipt-outline',
+  markAlertRead: 'notifications-outline',
+  markAlertsRead: 'notifications-outline',
+  updateDevice: 'settings-outline',
+};
+
+export function getOperationIcon({ type }: Operation): IconName {
+  return OPERATION_ICONS[type];
+}
 
 /** Names the record that `operation` creates. Null for a change to an existing one. */
 export function describeSubject(operation: Operation): string | null {
