@@ -1,5 +1,6 @@
 import { captureScreen, expect, test } from '../support';
 import { pressButton } from '../support/scanning';
+import { waitForSheet } from '../support/sheets';
 
 test('settings, the tag guide and About', async ({ app, page }) => {
   await app.openAsSampleDevice({ path: '/settings' });
@@ -29,14 +30,19 @@ test('blocked notifications and Delete my data', async ({ app, page, warehouse }
   await pressButton(page, /^Delete my data/);
   await expect(page.getByText('Deleted for good')).toBeVisible();
   await captureScreen(page, 'delete-data');
+});
 
-  await app.network.goOffline();
-  await pressButton(page, 'Yes, delete my data');
-  await expect(page.getByText("That didn't finish")).toBeVisible();
-  await captureScreen(page, 'delete-data-failure');
-
-  await app.network.stallRequests('DELETE /me');
+test('a running and a failed deletion', async ({ app, page, warehouse }) => {
+  await app.open({ home: warehouse, path: '/settings' });
+  const restore = await app.network.stallRequests('DELETE /me');
+  await pressButton(page, /^Delete my data/);
+  await waitForSheet(page);
   await pressButton(page, 'Yes, delete my data');
   await expect(page.getByRole('button', { name: 'Deleting…', exact: true })).toBeVisible();
   await captureScreen(page, 'delete-data-busy');
+
+  await app.network.goOffline();
+  await restore();
+  await expect(page.getByText("That didn't finish")).toBeVisible();
+  await captureScreen(page, 'delete-data-failure');
 });

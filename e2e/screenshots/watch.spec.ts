@@ -2,9 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen, createItemNumber, expect, test } from '../support';
 import { pressButton } from '../support/scanning';
+import { waitForSheet } from '../support/sheets';
+
+async function openForm(page: Page): Promise<void> {
+  await pressButton(page, 'Add by item number');
+  await waitForSheet(page);
+}
 
 async function submitWatch(page: Page, description: string): Promise<void> {
-  await pressButton(page, 'Add by item number');
+  await openForm(page);
   await page.getByLabel('Item number', { exact: true }).fill(createItemNumber());
   await page.getByLabel('Description').fill(description);
   await pressButton(page, 'Watch this item');
@@ -17,7 +23,7 @@ test('watch list and its form', async ({ app, page }) => {
   await captureScreen(page, 'watch');
 
   const [deal] = await app.api.listDeals(await app.api.getWarehouse(2101));
-  await pressButton(page, 'Add by item number');
+  await openForm(page);
   await page.getByLabel('Item number', { exact: true }).fill(deal.itemNumber);
   await expect(page.getByText('Found in the price history.')).toBeVisible();
   await captureScreen(page, 'watch-form');
@@ -34,7 +40,7 @@ test('watch list loading and empty, and form errors', async ({ app, page, wareho
   await expect(page.getByText('Nothing on watch')).toBeVisible();
   await captureScreen(page, 'watch-empty');
 
-  await pressButton(page, 'Add by item number');
+  await openForm(page);
   await page.getByLabel('Price now').fill('1.234');
   await pressButton(page, 'Watch this item');
   await expect(page.getByText('Enter up to 8 digits.')).toBeVisible();

@@ -26,9 +26,8 @@ export function DeleteDataRow(): ReactElement {
   // After leaving the screen, the shopper would not learn of a failure.
   usePreventRemove(isRunning, () => setIsSheetOpen(true));
 
-  async function deleteData(): Promise<void> {
-    setFailure(null);
-    await deleteMyData().catch((error: unknown) => {
+  function deleteData(): Promise<void> {
+    return deleteMyData().catch((error: unknown) => {
       setFailure(getDeletionFailure(error));
       setIsSheetOpen(true);
     });

@@ -80,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 6,
     borderRadius: radii.chip,
     backgroundColor: colors.card,
-    boxShadow: `0 4px 12px ${colors.shadow}`,
+    boxShadow: `0 0 0 1px ${colors.border}, 0 4px 12px ${colors.shadow}`,
   },
   topRow: { flexDirection: 'row', justifyContent: 'space-between' },
   price: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xxs },

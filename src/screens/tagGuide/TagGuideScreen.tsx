@@ -31,7 +31,7 @@ export function TagGuideScreen({ navigation }: StackScreenProps<'TagGuide'>): Re
   return (
     <Screen>
       <StackHeader title={t('title')} />
-      <ScrollBody footer={<Button label={t('scan')} icon="scan" onPress={openScanner} />}>
+      <ScrollBody>
         <TagDiagram />
         <SectionTitle title={t('codesTitle')} />
         <RowGroup>
@@ -47,6 +47,7 @@ export function TagGuideScreen({ navigation }: StackScreenProps<'TagGuide'>): Re
         <AppText variant="caption" color="textSecondary">
           {t('caveat')}
         </AppText>
+        <Button label={t('scan')} icon="scan" onPress={openScanner} />
       </ScrollBody>
     </Screen>
   );

@@ -47,7 +47,7 @@ export function WatchFields({ form }: { form: WatchForm }): ReactElement {
         </AppText>
         <SegmentedControl
           label={t('form.kind')}
-          options={zWatchKind.options.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+          options={zWatchKind.options.map((value) => ({ value, label: t(`form.kinds.${value}`) }))}
           value={values.kind}
           onChange={(kind) => setValues({ kind })}
         />

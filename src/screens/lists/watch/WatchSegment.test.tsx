@@ -39,7 +39,7 @@ describe('a watch', () => {
   test('shows its warehouse, price, age, status and kind', async () => {
     await renderWatches({ watches: [buildWatch({ itemNumber: '555' })] });
 
-    for (const text of ['#555 · Seattle', '$29.99', /^Seen \d+ min ago$/, 'Watching', 'Any markdown']) {
+    for (const text of ['#555 · Seattle', '$29.99', /^Seen \d+ min ago$/, 'Watching', 'Markdown alerts']) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
   });
@@ -144,7 +144,7 @@ describe('the form', () => {
   test.each([
     ['Item number', '123456789', 'Enter up to 8 digits.'],
     ['Description', ' ', 'Enter a name of up to 80 characters.'],
-    ['Price now (optional)', '1.234', 'Enter a price up to $9,999.99.'],
+    ['Price now (optional)', '1.234', 'Enter a price like 29.99, up to 9,999.99.'],
   ])('refuses %s "%s"', async (label, text, expectedError) => {
     await renderWatches();
 

@@ -10,13 +10,13 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { RefreshIndicator } from '@/components/RefreshIndicator';
 import { ResourceView } from '@/components/ResourceView';
 import { ScrollBody } from '@/components/ScrollBody';
-import { SkeletonRows } from '@/components/Skeleton';
 import type { Synced } from '@/services/outbox';
 import { useWatches } from '@/services/watches';
 import { spacing } from '@/theme';
 
 import { WatchCard } from './WatchCard';
 import { WatchFormSheet } from './WatchFormSheet';
+import { WatchSkeleton } from './WatchSkeleton';
 
 export function WatchSegment(): ReactElement {
   const { t } = useTranslation('watch');
@@ -39,7 +39,7 @@ export function WatchSegment(): ReactElement {
           style={styles.addButton}
         />
       )}
-      <ResourceView resource={resource} skeleton={<SkeletonRows />} offlineMessage={t('offline')}>
+      <ResourceView resource={resource} skeleton={<WatchSkeleton />} offlineMessage={t('offline')}>
         {(watches) =>
           isEmpty ? (
             <ScrollBody refreshControl={refreshControl}>
