@@ -75,6 +75,10 @@ END $$
 AFTER_UPDATE = """
 CREATE FUNCTION after_deals_update() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+    IF NOT EXISTS (SELECT FROM new_deals) THEN
+        RETURN NULL;
+    END IF;
+
     PERFORM refresh_current_deals(array_agg(warehouse_id), array_agg(item_number))
     FROM (
         SELECT DISTINCT warehouse_id, item_number

@@ -106,7 +106,6 @@ def init_database(app: Flask) -> None:
 
 def execute(statement: Executable, parameters: Parameters | None = None) -> CursorResult[Any]:
     """Run `statement` in the session's transaction, without the ORM's execution overhead."""
-    db.session.flush()
     return db.session.connection().execute(statement, parameters)
 
 

@@ -53,15 +53,22 @@ def get_device_key() -> str:
     return hash_device_id(device_id) if device_id else ""
 
 
+def has_route_limit() -> bool:
+    """Return whether the view has its own limit, which is stricter than `REQUEST_LIMIT`."""
+    return hasattr(current_app.view_functions.get(request.endpoint or ""), "rate_limit")
+
+
 limiter = Limiter(
     get_address_key,
     application_limits=[
         ApplicationLimit(
             REQUEST_LIMIT.per_device,
             key_function=get_device_key,
-            exempt_when=lambda: get_optional_device_id() is None,
+            exempt_when=lambda: get_optional_device_id() is None or has_route_limit(),
         ),
-        ApplicationLimit(REQUEST_LIMIT.per_address, key_function=get_address_key),
+        ApplicationLimit(
+            REQUEST_LIMIT.per_address, key_function=get_address_key, exempt_when=has_route_limit
+        ),
     ],
     storage_options=REDIS_SOCKET_OPTIONS,
     # While Redis is down, each process enforces the limits from its own counters.
@@ -88,5 +95,10 @@ def limit_rate(limit: RateLimit) -> Callable[[View], View]:
     """Apply `limit` to a view. Views with the same `limit` share its counters."""
     limit_device = limiter.shared_limit(limit.per_device, limit.scope, key_func=get_device_key)
     limit_address = limiter.shared_limit(limit.per_address, limit.scope)
-    # The inner limit is checked first, so a refused device does not use up its address's limit.
-    return lambda view: limit_address(limit_device(view))
+
+    def decorate(view: View) -> View:
+        vars(view)["rate_limit"] = limit
+        # The inner limit is checked first, so a refused device does not use up its address's limit.
+        return limit_address(limit_device(view))
+
+    return decorate
