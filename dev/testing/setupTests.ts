@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { format } from 'node:util';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -25,6 +26,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // An icon is a font glyph, which would become part of its control's text.
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+
+// Unmounted queries keep 5-minute garbage collection timers, which Jest would await.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -6,7 +6,7 @@ import { useOutboxActions } from '@/services/outbox';
 import { spacing } from '@/theme';
 
 import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardEntrySheet } from './DiscardEntrySheet';
 import { useSaveAction } from './useSaveAction';
 
 interface RejectedActionsProps {
@@ -15,10 +15,10 @@ interface RejectedActionsProps {
   onEdit?: () => void;
 }
 
-/** The buttons of an outbox entry that failed to send. They cannot be nested in another button. */
+/** The buttons of an outbox entry that the server refused. They cannot be nested in another button. */
 export function RejectedActions({ entryId, onEdit }: RejectedActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { discardEntry, retryEntry } = useOutboxActions();
+  const { retryEntry } = useOutboxActions();
   const runSave = useSaveAction();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -36,16 +36,7 @@ export function RejectedActions({ entryId, onEdit }: RejectedActionsProps): Reac
         onPress={() => setIsConfirming(true)}
         style={styles.button}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('sync.discardTitle')}
-          message={t('sync.discardMessage')}
-          confirmLabel={t('sync.discardConfirm')}
-          isDestructive
-          onConfirm={() => runSave(discardEntry(entryId))}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DiscardEntrySheet entryId={entryId} onClose={() => setIsConfirming(false)} />}
     </View>
   );
 }

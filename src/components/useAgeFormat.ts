@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getAge } from '@/utils/dates';
-
-import { useNow } from './useNow';
+import { useNow } from '@/utils/useNow';
 
 /** Returns formatAge: "2 h ago", or "2 h" in the `shortAge` style. */
 export function useAgeFormat(style: 'age' | 'shortAge' = 'age'): (instant: string | number) => string {

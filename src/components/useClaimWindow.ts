@@ -1,8 +1,7 @@
 import type { Receipt } from '@/api/generated';
 import { useWarehouses } from '@/services/warehouses';
 import { countDaysBetween, getCalendarDate } from '@/utils/dates';
-
-import { useNow } from './useNow';
+import { useNow } from '@/utils/useNow';
 
 const CLOSING_DAY_COUNT = 7;
 

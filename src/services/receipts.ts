@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import type { Receipt, ReceiptLine, ReceiptLineCreate, ReceiptLineUpdate } from '@/api/generated';
 import { createId } from '@/api/ids';
 import type { ReceiptBody } from '@/outbox/operations';
 import { getCalendarDate } from '@/utils/dates';
+import { useNow } from '@/utils/useNow';
 
 import { getReceiptsQuery, getWarehousesQuery } from './cache/queries';
 import { useDeviceSettings } from './device';
@@ -16,24 +16,13 @@ import { useSession } from './session/SessionProvider';
 
 export { getRefundTotals, type RefundTotals } from './overlays/receipts';
 
-const CLOCK_INTERVAL_MS = 60_000;
-
-function useCurrentTime(): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
-
 /** Latest purchase first. A line is expired once its window has closed, whatever the cache says. */
 export function useReceipts(): Resource<Synced<Receipt>[]> {
   const { api, platform } = useSession();
   const query = useQuery(getReceiptsQuery(api));
   const { data: warehouses } = useQuery(getWarehousesQuery(api));
   const { claimWindowDays } = useDeviceSettings();
-  const now = useCurrentTime();
+  const now = useNow();
 
   const receipts = overlayEntries(query.data ?? [], useOutboxEntries(), (records, entry) =>
     applyReceiptEntry(records, entry, { claimWindowDays, files: platform.files }),

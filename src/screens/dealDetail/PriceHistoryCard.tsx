@@ -9,12 +9,12 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { ListRow } from '@/components/ListRow';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
-import { useNow } from '@/components/useNow';
 import type { DealDetails } from '@/services/deals';
 import type { Resource } from '@/services/resource';
 import { radii, spacing } from '@/theme';
 import { formatLongDate, getCalendarDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
+import { useNow } from '@/utils/useNow';
 
 import { PriceChart } from './PriceChart';
 import { SectionMessage } from './SectionMessage';

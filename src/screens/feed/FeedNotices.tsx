@@ -6,12 +6,10 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { useNow } from '@/components/useNow';
+import { useClaimWindow } from '@/components/useClaimWindow';
 import { useOutboxEntries } from '@/services/outbox';
 import { getRefundTotals, useReceipts } from '@/services/receipts';
-import { useWarehouse } from '@/services/warehouses';
 import { spacing } from '@/theme';
-import { countDaysBetween, getCalendarDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 interface NoticeProps {
@@ -31,17 +29,16 @@ export function FeedNotices({ style }: NoticeProps): ReactElement {
 function ClaimCard({ style }: NoticeProps): ReactElement | null {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
-  const now = useNow();
+  const getClaimWindow = useClaimWindow();
   const receipts = (useReceipts().data ?? []).filter(({ lines }) =>
     lines.some(({ status }) => status === 'dropped'),
   );
   // Receipts are sorted by latest purchase, so the last one has the nearest deadline.
   const urgentReceipt = receipts[receipts.length - 1];
-  const timeZone = useWarehouse(urgentReceipt?.warehouseId)?.timeZone;
   if (!urgentReceipt) return null;
 
   const { claimableTotal, droppedLineCount } = getRefundTotals(receipts.flatMap(({ lines }) => lines));
-  const dayCount = countDaysBetween(getCalendarDate(now, timeZone), urgentReceipt.claimableUntil);
+  const dayCount = getClaimWindow(urgentReceipt).remainingDayCount;
   return (
     <Card isHighlighted style={[styles.card, style]}>
       <ListRow

@@ -1,16 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardEntrySheet } from '@/components/DiscardEntrySheet';
 import { IconButton } from '@/components/IconButton';
-import { useSaveAction } from '@/components/useSaveAction';
-import { useOutboxActions } from '@/services/outbox';
 
 /** For a pending entry, which the screen's "Send now" retries. */
 export function DiscardEntryButton({ entryId }: { entryId: string }): ReactElement {
   const { t } = useTranslation();
-  const { discardEntry } = useOutboxActions();
-  const runSave = useSaveAction();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -20,16 +16,7 @@ export function DiscardEntryButton({ entryId }: { entryId: string }): ReactEleme
         label={t('discard')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('sync.discardTitle')}
-          message={t('sync.discardMessage')}
-          confirmLabel={t('sync.discardConfirm')}
-          isDestructive
-          onConfirm={() => runSave(discardEntry(entryId))}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DiscardEntrySheet entryId={entryId} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Receipt, ReceiptLine } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { SectionTitle } from '@/components/SectionTitle';
-import { useNow } from '@/components/useNow';
 import { useWarehouse } from '@/services/warehouses';
 import { getCalendarDate } from '@/utils/dates';
+import { useNow } from '@/utils/useNow';
 
 import { EditLineSheet } from './EditLineSheet';
 import { LineActionsSheet } from './LineActionsSheet';

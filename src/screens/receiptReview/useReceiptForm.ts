@@ -1,11 +1,11 @@
 import type { Receipt, Warehouse } from '@/api/generated';
-import { useNow } from '@/components/useNow';
 import { getSubtotalDifference } from '@/recognition';
 import { useDeviceSettings } from '@/services/device';
 import { useReceipts, type ReceiptInput } from '@/services/receipts';
 import { useWarehouses } from '@/services/warehouses';
 import { addDays, getCalendarDate, type CalendarDate } from '@/utils/dates';
 import type { Cents } from '@/utils/money';
+import { useNow } from '@/utils/useNow';
 
 import type { ReceiptSource } from './receiptSource';
 import { findDuplicateReceipt, getReviewLines, toLineBodies, type ReviewLine } from './receiptValues';

@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -7,14 +6,6 @@ import { createTestPlatform, type TestPlatformOptions } from '../../../dev/testi
 import { renderApp } from '../../../dev/testing/renderApp';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { version: '2.3.4' } } }));
-
-// After a deletion, the old session's queries keep 5-minute garbage collection timers, which Jest would await.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 const renton = buildWarehouse({ number: 2, name: 'Renton', city: 'Renton' });
 

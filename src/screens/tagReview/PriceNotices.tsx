@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
-import { useNow } from '@/components/useNow';
 import { useReceipts } from '@/services/receipts';
 import { useWarehouse } from '@/services/warehouses';
 import { formatLongDate, formatShortDate, getCalendarDate } from '@/utils/dates';
 import { formatMoney, isClearancePrice } from '@/utils/money';
+import { useNow } from '@/utils/useNow';
 
 import type { TagSource } from './tagSource';
 import { findUndercutPurchase } from './undercutPurchase';
