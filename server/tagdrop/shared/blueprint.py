@@ -12,6 +12,7 @@ from tagdrop.shared.schemas import convert_to_camel_case
 
 View = Callable[..., Any]
 
+IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
 IDEMPOTENCY_KEY_PARAMETER = "IdempotencyKey"
 
 

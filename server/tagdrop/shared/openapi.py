@@ -10,10 +10,9 @@ from flask_smorest import Api
 from marshmallow import fields
 
 from tagdrop.shared.authentication import DEVICE_ID_HEADER
-from tagdrop.shared.blueprint import IDEMPOTENCY_KEY_PARAMETER
+from tagdrop.shared.blueprint import IDEMPOTENCY_KEY_HEADER, IDEMPOTENCY_KEY_PARAMETER
 from tagdrop.shared.errors import PROBLEM_CONTENT_TYPE
 from tagdrop.shared.fields import Money
-from tagdrop.shared.idempotency import IDEMPOTENCY_KEY_HEADER
 from tagdrop.shared.schemas import ProblemSchema
 
 

@@ -4,27 +4,28 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Executable, bindparam, select
 
 from tagdrop.modules.deals import service as deals
 from tagdrop.modules.deals.models import DealStatus
 from tagdrop.modules.media.models import PhotoPurpose
 from tagdrop.modules.media.service import attach_photo, validate_photo
 from tagdrop.modules.observations.items import INFERRED_WAS_PRICE
-from tagdrop.modules.observations.service import record_deal_observation
+from tagdrop.modules.observations.service import INSERT_DEAL_OBSERVATION
 from tagdrop.modules.warehouses.models import Warehouse
 from tagdrop.modules.warehouses.service import UNKNOWN_WAREHOUSE_MESSAGE, get_time_zone
-from tagdrop.shared.database import Row, execute
+from tagdrop.shared.database import Row, execute, fetch_rows
 from tagdrop.shared.errors import InvalidFieldsError
 from tagdrop.shared.jobs import PROCESS_OBSERVATIONS_TASK, enqueue_after_commit
 
 SELECT_POST_CONTEXT = select(
-    Warehouse.time_zone,
     deals.DUPLICATE_ID.label("duplicate_id"),
     INFERRED_WAS_PRICE.label("was_price"),
 ).where(Warehouse.id == bindparam("warehouse_id"))
+# Each of these records the sighting and returns the deal, in one round trip.
+RECORD_SIGHTING = deals.SELECT_DEAL.add_cte(INSERT_DEAL_OBSERVATION)
+RECORD_FIRST_SIGHTING = RECORD_SIGHTING.add_cte(deals.ANNOUNCE_LISTED_DEAL)
 
 
 def publish_deal(device_id: UUID, post: dict[str, Any]) -> tuple[Row, bool]:
@@ -39,24 +40,23 @@ def publish_deal(device_id: UUID, post: dict[str, Any]) -> tuple[Row, bool]:
     if context.duplicate_id:
         validate_photo(device_id, post["photo_url"], PhotoPurpose.DEAL, "photoUrl")
         deals.extend_deal(context.duplicate_id, captured_at)
-        deal = deals.get_deal(context.duplicate_id, device_id)
-    else:
-        deal = create_deal(device_id, post, captured_at, context.was_price)
+        return record_sighting(RECORD_SIGHTING, context.duplicate_id, device_id, captured_at), False
+    deal_id = create_deal(device_id, post, captured_at, context.was_price)
+    return record_sighting(RECORD_FIRST_SIGHTING, deal_id, device_id, captured_at), True
 
-    record_deal_observation(
-        **tag,
-        deal_id=UUID(deal["id"]),
-        device_id=device_id,
-        observed_at=captured_at,
-        observed_on=captured_at.astimezone(ZoneInfo(context.time_zone)).date(),
-    )
+
+def record_sighting(
+    statement: Executable, deal_id: UUID, device_id: UUID, captured_at: datetime
+) -> Row:
+    parameters = {"deal_id": deal_id, "device_id": device_id, "captured_at": captured_at}
+    (deal,) = fetch_rows(statement, parameters)
     enqueue_after_commit(PROCESS_OBSERVATIONS_TASK)
-    return deal, context.duplicate_id is None
+    return deal
 
 
 def create_deal(
     device_id: UUID, post: dict[str, Any], captured_at: datetime, inferred_was_price: Decimal | None
-) -> Row:
+) -> UUID:
     photo = attach_photo(device_id, post["photo_url"], PhotoPurpose.DEAL, "photoUrl")
     values = {name: post[name] for name in post.keys() - {"photo_url", "captured_at"}}
     if values.get("was_price") is None:
@@ -76,13 +76,4 @@ def confirm_deal(deal_id: UUID, device_id: UUID, captured_at: datetime | None) -
         return
 
     deals.extend_deal(deal_id, captured_at)
-    record_deal_observation(
-        deal_id=deal_id,
-        device_id=device_id,
-        warehouse_id=deal.warehouse_id,
-        item_number=deal.item_number,
-        price=deal.price,
-        observed_at=captured_at,
-        observed_on=captured_on,
-    )
-    enqueue_after_commit(PROCESS_OBSERVATIONS_TASK)
+    record_sighting(RECORD_SIGHTING, deal_id, device_id, captured_at)

@@ -38,10 +38,12 @@ DUPLICATE_ID = (
     .scalar_subquery()
 )
 INSERT_DEAL = insert(Deal).returning(Deal.id)
-ANNOUNCE_LISTED_DEAL = insert(DealAnnouncement).from_select(
-    ["deal_id"], select(Deal.id).where(IS_REQUESTED_DEAL, Deal.is_listed)
+# A late upload that is already superseded or expired is not announced.
+ANNOUNCE_LISTED_DEAL = (
+    insert(DealAnnouncement)
+    .from_select(["deal_id"], select(Deal.id).where(IS_REQUESTED_DEAL, Deal.is_listed))
+    .cte("announcement")
 )
-ANNOUNCE_AND_SELECT_DEAL = SELECT_DEAL.add_cte(ANNOUNCE_LISTED_DEAL.cte())
 EXTEND_DEAL = (
     update(Deal)
     .where(IS_REQUESTED_DEAL, Deal.last_confirmed_at < CAPTURED_AT)
@@ -97,10 +99,9 @@ def get_deal(deal_id: UUID, device_id: UUID) -> Row:
     return deal
 
 
-def insert_deal(values: dict[str, Any], captured_at: datetime) -> Row:
-    """Insert a deal, and queue its announcement unless it is already superseded or expired."""
+def insert_deal(values: dict[str, Any], captured_at: datetime) -> UUID:
     is_expired = captured_at <= datetime.now(UTC) - DEAL_LIFETIME
-    deal_id = execute(
+    deal_id: UUID = execute(
         INSERT_DEAL,
         {
             **values,
@@ -109,9 +110,7 @@ def insert_deal(values: dict[str, Any], captured_at: datetime) -> Row:
             "status": DealStatus.SOLD_OUT if is_expired else DealStatus.ACTIVE,
         },
     ).scalar_one()
-    parameters = {"deal_id": deal_id, "device_id": values["posted_by"]}
-    (deal,) = fetch_rows(ANNOUNCE_AND_SELECT_DEAL, parameters)
-    return deal
+    return deal_id
 
 
 def extend_deal(deal_id: UUID, captured_at: datetime) -> None:

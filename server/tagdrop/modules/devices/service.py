@@ -22,7 +22,7 @@ SUBSCRIBED_WAREHOUSE_IDS = (
     .scalar_subquery()
 )
 
-INSERT_DEVICE = insert(Device).on_conflict_do_nothing()
+INSERT_DEVICE = insert(Device).values(id=bindparam("new_device_id")).on_conflict_do_nothing()
 LOCK_DEVICE = select(Device.id).where(IS_REQUESTING_DEVICE).with_for_update(key_share=True)
 SELECT_DEVICE = select(
     *select_fields(
@@ -40,7 +40,7 @@ SELECT_HOME_LOCATION = (
 
 
 def ensure_device(device_id: UUID) -> None:
-    execute(INSERT_DEVICE, {"id": device_id})
+    execute(INSERT_DEVICE, {"new_device_id": device_id})
 
 
 def lock_device(device_id: UUID) -> None:

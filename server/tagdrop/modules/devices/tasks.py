@@ -1,6 +1,6 @@
 from celery import shared_task
 
-from tagdrop.shared import idempotency
+from tagdrop.modules.devices import idempotency
 from tagdrop.shared.database import db
 
 

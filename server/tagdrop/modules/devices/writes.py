@@ -4,10 +4,9 @@ from typing import Any
 
 from flask import Response
 
-from tagdrop.modules.devices.service import ensure_device
+from tagdrop.modules.devices.idempotency import run_once
 from tagdrop.shared.authentication import get_device_id
 from tagdrop.shared.database import db
-from tagdrop.shared.idempotency import run_once
 
 
 def idempotent_write(view: Callable[..., Response]) -> Callable[..., Response]:
@@ -19,9 +18,7 @@ def idempotent_write(view: Callable[..., Response]) -> Callable[..., Response]:
 
     @wraps(view)
     def run_view(*args: Any, **kwargs: Any) -> Response:
-        device_id = get_device_id()
-        ensure_device(device_id)
-        response = run_once(device_id, [args, kwargs], lambda: view(*args, **kwargs))
+        response = run_once(get_device_id(), [args, kwargs], lambda: view(*args, **kwargs))
         db.session.commit()
         return response
 

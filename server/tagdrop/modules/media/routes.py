@@ -4,6 +4,7 @@ from flask import Response, request, send_file
 from werkzeug.datastructures import FileStorage
 
 from tagdrop.modules.deals.queries import is_photo_readable
+from tagdrop.modules.devices.idempotency import get_idempotency_key
 from tagdrop.modules.devices.writes import idempotent_write
 from tagdrop.modules.media import service
 from tagdrop.modules.media.schemas import PhotoUploadSchema, UploadedPhotoSchema
@@ -11,7 +12,6 @@ from tagdrop.modules.media.storage import PHOTO_SUFFIX, THUMBNAIL_SUFFIX, URL_PR
 from tagdrop.shared.authentication import allow_anonymous, get_device_id, get_optional_device_id
 from tagdrop.shared.blueprint import Blueprint
 from tagdrop.shared.errors import NotFoundError
-from tagdrop.shared.idempotency import get_idempotency_key
 from tagdrop.shared.limits import MAX_PHOTO_BYTES
 from tagdrop.shared.rate_limits import UPLOAD_LIMIT, limit_rate
 from tagdrop.shared.serialization import build_response

@@ -15,13 +15,13 @@ from sqlalchemy import (
     update,
 )
 
+from tagdrop.modules.devices.idempotency import IdempotencyRecord
 from tagdrop.modules.devices.service import lock_device
 from tagdrop.modules.media import storage
 from tagdrop.modules.media.images import encode_photo
 from tagdrop.modules.media.models import Photo, PhotoPurpose
 from tagdrop.shared.database import Row, execute, fetch_rows, run_after_commit
 from tagdrop.shared.errors import InvalidFieldsError, RecordLimitError
-from tagdrop.shared.idempotency import IdempotencyRecord
 from tagdrop.shared.limits import MAX_UNUSED_PHOTOS_PER_DEVICE
 from tagdrop.shared.threads import run_in_thread
 

@@ -12,11 +12,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 from werkzeug.datastructures import FileStorage
 
+from tagdrop.modules.devices.service import INSERT_DEVICE, ensure_device
 from tagdrop.shared.authentication import parse_uuid
+from tagdrop.shared.blueprint import IDEMPOTENCY_KEY_HEADER
 from tagdrop.shared.database import Base, execute
 from tagdrop.shared.errors import ApiError, InvalidFieldsError
 
-IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
 # An outbox entry can be retried weeks after its response was lost.
 KEY_RETENTION = timedelta(days=90)
 
@@ -38,7 +39,12 @@ class IdempotencyRecord(Base):
 IS_REQUESTED_RECORD = (IdempotencyRecord.device_id == bindparam("owner_id")) & (
     IdempotencyRecord.key == bindparam("request_key")
 )
-CLAIM_KEY = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+CLAIM_KEY = (
+    insert(IdempotencyRecord)
+    .on_conflict_do_nothing()
+    .returning(IdempotencyRecord.key)
+    .add_cte(INSERT_DEVICE.cte())
+)
 SELECT_RECORD = select(IdempotencyRecord).where(IS_REQUESTED_RECORD)
 STORE_RESPONSE = update(IdempotencyRecord).where(IS_REQUESTED_RECORD)
 
@@ -52,19 +58,21 @@ def get_idempotency_key() -> UUID | None:
 
 
 def run_once(device_id: UUID, arguments: object, write: Callable[[], Response]) -> Response:
-    """Call `write` unless the request's key was used before. The caller commits.
+    """Create the device if it is new, and call `write` unless the request's key was used before.
 
-    `arguments` is the request's parsed content, which must be the same in a repeat.
+    `arguments` is the request's parsed content, which must be the same in a repeat. The caller
+    commits.
     """
     key = get_idempotency_key()
     if key is None:
+        ensure_device(device_id)
         return write()
 
     request_hash = hash_request(arguments)
     record_filter = {"owner_id": device_id, "request_key": key}
     # A concurrent repeat blocks on this insert until the first request commits or rolls back.
-    claim = execute(CLAIM_KEY, {"device_id": device_id, "key": key, "request_hash": request_hash})
-    if claim.first():
+    claim = {"device_id": device_id, "key": key, "request_hash": request_hash}
+    if execute(CLAIM_KEY, {**claim, "new_device_id": device_id}).first():
         response = write()
         stored = {"response_status": response.status_code, "response_body": response.get_data()}
         execute(STORE_RESPONSE, {**record_filter, **stored})
