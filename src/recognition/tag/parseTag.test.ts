@@ -123,6 +123,7 @@ describe('price', () => {
     ['24 9.97', '249.97'],
     ['1497', '14.97'],
     ['1,299.97', '1299.97'],
+    ['1.299.97', '1299.97'],
     ['.187 14.97', '14.97'],
     ['14.9', null],
   ])('reads "%s" as %s', (text, expected) => {
@@ -140,6 +141,14 @@ describe('price', () => {
 
   test('ignores a taller amount on packaging', () => {
     expect(parsePlacements([...TAG, ['2.50', 150, -150, 170]]).price).toBe('14.97');
+  });
+
+  test('ignores a taller number without a point below the tag', () => {
+    expect(parsePlacements([...TAG, ['2400', 300, 410, 100]]).price).toBe('14.97');
+  });
+
+  test('does not take a large unit price for an unread price', () => {
+    expect(parsePlacements([NUMBER, BRAND, PRODUCT, ['7.49', 140, 270, 50]]).price).toBeNull();
   });
 
   test('ignores large text that touches the price', () => {
@@ -176,6 +185,12 @@ describe('wasPrice', () => {
     ],
   ])('is the regular price of a tag with %s', (_, placements) => {
     expect(parsePlacements([...TAG, ...placements])).toEqual({ ...EXPECTED, wasPrice: '19.97' });
+  });
+
+  test('is null when the regular price and the savings disagree', () => {
+    const placements = [...TAG, SAVINGS_LABEL, replaceText(REGULAR_PRICE, '79.97'), SAVINGS];
+
+    expect(parsePlacements(placements).wasPrice).toBeNull();
   });
 
   test('is null for an amount without savings', () => {

@@ -12,6 +12,8 @@ import { findPrices, findWasPrice, isAbovePrice, type PriceBox } from './price';
 
 /** Relative to the description. A smaller amount is a unit price or a regular price. */
 const MIN_PRICE_HEIGHT = 1.4;
+/** From the item number's left edge to the price's right edge, in heights of the item number. */
+const MIN_TAG_WIDTH = 4;
 /** A character's usual height, relative to its width. */
 const CHARACTER_ASPECT_RATIO = 1.65;
 
@@ -47,6 +49,8 @@ function readTag(boxes: TextBox[], price?: PriceBox): TagDraft | null {
   const number = findItemNumber(boxes, price?.box);
   // The price is taller than any item number. Otherwise it was not read, and this is a lesser amount.
   if (!number && (!price || (findItemNumber(boxes)?.box.height ?? 0) > price.box.height)) return null;
+  // The unit price prints below the item number, and the price to its right.
+  if (number && price && price.box.right - number.box.left < MIN_TAG_WIDTH * number.box.height) return null;
   const tagBoxes = boxes.filter(
     (box) =>
       (!price || isAbovePrice(box, price.box)) &&

@@ -8,6 +8,8 @@ export interface PriceBox {
   box: TextBox;
   /** Null when the box is where the price prints but its text is incomplete. */
   amount: Cents | null;
+  /** Whether the text lacks a decimal point or a digit, so that it can also be a number on packaging. */
+  isDamaged: boolean;
 }
 
 /** A price at the photo's corner counts as this much smaller than one at its center. */
@@ -18,7 +20,7 @@ const DAMAGED_PRICE_WEIGHT = 0.7;
 const PRICE_PREFIX = '(?:^|[A-Z]{3} |[.,]\\d{2,3} )\\W{0,2}';
 const PRICE_SUFFIX = '(?:\\W{0,2}| ?/?(?:LB|EA)\\.?)$';
 const PRICE = new RegExp(
-  `${PRICE_PREFIX}((?:\\d,)?(?:${DIGIT} ?){1,4})[.,:·'-]{1,2} ?(${DIGIT} ?${DIGIT})${PRICE_SUFFIX}`,
+  `${PRICE_PREFIX}((?:\\d[,.](?=\\d{3}[.,]))?(?:${DIGIT} ?){1,4})[.,:·'-]{1,2} ?(${DIGIT} ?${DIGIT})${PRICE_SUFFIX}`,
 );
 const PRICE_WITHOUT_POINT = /^\$?(\d{1,4}) ?(\d9|97|88|00)$/;
 const SAVINGS_LABEL = /SAVING|REBATE|INSTANT|AT ?REGIST/;
@@ -38,7 +40,7 @@ function readDamagedPrice(box: TextBox, boxes: TextBox[]): PriceBox | null {
   );
   if (!hasItemNumberAbove) return null;
   const match = PRICE_WITHOUT_POINT.exec(box.text);
-  return { box, amount: match && Number(`${match[1]}${match[2]}`) };
+  return { box, amount: match && Number(`${match[1]}${match[2]}`), isDamaged: true };
 }
 
 /** Whether box is in the part of a tag above its price. The price's height gives the tag's scale. */
@@ -52,11 +54,11 @@ export function isAbovePrice(box: TextBox, priceBox: TextBox): boolean {
 export function findPrices(boxes: TextBox[], pageRadius: number): PriceBox[] {
   const prices = boxes.flatMap((box) => {
     const amount = parsePrice(box.text);
-    return amount === null ? (readDamagedPrice(box, boxes) ?? []) : { box, amount };
+    return amount === null ? (readDamagedPrice(box, boxes) ?? []) : { box, amount, isDamaged: false };
   });
-  const getProminence = ({ box, amount }: PriceBox) => {
+  const getProminence = ({ box, isDamaged }: PriceBox) => {
     const distance = Math.min(1, Math.hypot(getCenterX(box), getCenterY(box)) / pageRadius || 0);
-    return box.height * (1 - OFF_CENTER_PENALTY * distance) * (amount === null ? DAMAGED_PRICE_WEIGHT : 1);
+    return box.height * (1 - OFF_CENTER_PENALTY * distance) * (isDamaged ? DAMAGED_PRICE_WEIGHT : 1);
   };
   return prices.sort((a, b) => getProminence(b) - getProminence(a));
 }
@@ -80,6 +82,8 @@ export function findWasPrice(tagBoxes: TextBox[], priceBox: TextBox, price: Cent
     ({ value, isNegative }) => !isNegative && value > price && (value - price) % 10 === 0,
   );
   const savings = amounts.find(({ value }) => value > 0 && value % 10 === 0);
+  // Both are plausible and they disagree, so either can be the misread one.
+  if (regular && savings && regular !== savings) return null;
   if (regular && regular.value % 10 !== 0) return regular.value;
   return savings && savings !== regular ? price + savings.value : null;
 }
