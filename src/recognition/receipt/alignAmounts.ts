@@ -14,7 +14,9 @@ export interface Candidate {
 }
 
 export interface LoneAmount {
-  amount: Cents;
+  /** Null when text is in the amount column but is not a valid amount. */
+  amount: Cents | null;
+  text: string;
   candidates: Candidate[];
   /** The last row above the amount, or -1. */
   precedingRowIndex: number;
@@ -43,11 +45,13 @@ const SCORE_BY_KIND: Partial<Record<RowKind, number>> = {
 };
 
 /** How strongly a row's text predicts this amount. */
-function getPairScore(row: Row, amount: Cents): number {
-  if (row.kind === 'savings') return amount < 0 ? FULL_SCORE + 1 : WEAK_SCORE;
+function getPairScore(row: Row, { amount, text }: LoneAmount): number {
+  if (amount === null && row.amount !== null) return 0;
+  const isNegative = amount === null ? text.includes('-') : amount < 0;
+  if (row.kind === 'savings') return isNegative ? FULL_SCORE + 1 : WEAK_SCORE;
   if (row.kind !== 'item') return SCORE_BY_KIND[row.kind] ?? 0;
   const isCompleteItem = row.numberText !== '' && row.description !== null && !row.isLowerCase;
-  if (isCompleteItem) return amount < 0 ? WEAK_SCORE : FULL_SCORE;
+  if (isCompleteItem) return isNegative ? WEAK_SCORE : FULL_SCORE;
   return row.numberText.length > 3 ? WEAK_SCORE + 0.5 : WEAK_SCORE;
 }
 
@@ -85,8 +89,8 @@ function pruneBeam(alignments: Alignment[]): Alignment[] {
 /** Returns the row index for each assigned amount index, by beam search. */
 function findBestAlignment(rows: Row[], amounts: LoneAmount[]): Map<number, number> {
   let beam: Alignment[] = [{ rowIndex: -1, amountIndex: -1, offset: 0, score: 0 }];
-  amounts.forEach(({ amount, candidates }, amountIndex) => {
-    const extensions = candidates.flatMap((candidate) => {
+  amounts.forEach((amount, amountIndex) => {
+    const extensions = amount.candidates.flatMap((candidate) => {
       const row = rows[candidate.rowIndex];
       const gain = row ? getPairScore(row, amount) - candidate.cost : 0;
       return (gain > 0 && extendBest(beam, candidate, amountIndex, gain)) || [];
@@ -101,6 +105,11 @@ function findBestAlignment(rows: Row[], amounts: LoneAmount[]): Map<number, numb
   return rowIndexByAmountIndex;
 }
 
+/** An invalid amount stays in the row's text, from which later steps can restore it. */
+function assignAmount(row: Row, { amount, text }: LoneAmount): Row {
+  return amount === null ? { ...row, text: `${row.text} ${text}`.trim() } : { ...row, amount };
+}
+
 /**
  * Assigns amounts to rows so that both stay in order. The nearest row can be the wrong one, because curled
  * paper shifts the amount column. An amount whose label was not read becomes a row of its own.
@@ -111,14 +120,15 @@ export function alignAmounts(rows: Row[], amounts: LoneAmount[]): Row[] {
   const leadingRows: Row[] = [];
   let lastAssignedIndex = -1;
 
-  amounts.forEach(({ amount, precedingRowIndex }, amountIndex) => {
+  amounts.forEach((amount, amountIndex) => {
     const rowIndex = rowIndexByAmountIndex.get(amountIndex) ?? -1;
     const row = rows[rowIndex];
     if (row) {
-      groups[rowIndex]?.splice(0, 1, { ...row, amount });
+      groups[rowIndex]?.splice(0, 1, assignAmount(row, amount));
       lastAssignedIndex = rowIndex;
     } else {
-      (groups[Math.max(lastAssignedIndex, precedingRowIndex)] ?? leadingRows).push(createRow('', amount));
+      const group = groups[Math.max(lastAssignedIndex, amount.precedingRowIndex)] ?? leadingRows;
+      group.push(assignAmount(createRow('', null), amount));
     }
   });
   return [...leadingRows, ...groups.flat()].map(restoreAmount);

@@ -26,13 +26,19 @@ describe('item number', () => {
     '120 0845 OAT BAR',
     '12008 45 ORG OAT BAR',
     '1200|845 OAT BAR',
+    'OK 1200845 OAT BAR',
+    '1200845/OAT BAR',
+    '/1200845 OAT BAR',
   ])('reads "%s"', (label) => {
     expect(getLines(parseRows(`${label} 8.49`))).toEqual([['1200845', '8.49', 1]]);
   });
 
-  test.each(['12#0845 OAT BAR', '12000845 OAT BAR', '61003LB SLAW'])('is null for "%s"', (label) => {
-    expect(getLines(parseRows(`${label} 8.49`))).toEqual([[null, '8.49', 1]]);
-  });
+  test.each(['12#0845 OAT BAR', '12000845 OAT BAR', '61003LB SLAW', '1200/845 OAT BAR', '8 30500 BEEF'])(
+    'is null for "%s"',
+    (label) => {
+      expect(getLines(parseRows(`${label} 8.49`))).toEqual([[null, '8.49', 1]]);
+    },
+  );
 
   test.each(['Y200845 OAT BAR', '200845 OAT BAR', 'OAT BAR', '120084 5 OAT BAR'])(
     'comes from the savings reference for "%s"',
@@ -43,8 +49,18 @@ describe('item number', () => {
     },
   );
 
-  test('comes from a repeated line', () => {
-    expect(getLines(parseRows('12#0845 OAT BAR 8.49', '1200845 OAT BAR 8.49'))).toEqual([
+  test('takes no digit from an E that is read as 8', () => {
+    expect(parseRows('8 700456 TOWEL 12.97').lines[0].itemNumber).toBe('700456');
+  });
+
+  test('comes from a savings reference that matches no other item', () => {
+    const draft = parseRows('OAT BAR 8.49', '6100 SLAW 2.99', '0000123456 /1200845 2.00-');
+
+    expect(getLines(draft)[0]).toEqual(['1200845', '6.49', 1]);
+  });
+
+  test.each(['12#0845', '200845', '3'])('comes from a repeated line for "%s"', (numberText) => {
+    expect(getLines(parseRows(`${numberText} OAT BAR 8.49`, '1200845 OAT BAR 8.49'))).toEqual([
       ['1200845', '8.49', 2],
     ]);
   });
@@ -90,6 +106,12 @@ describe('savings reference', () => {
   });
 });
 
+test('savings with an unread amount leave the price of their own item unread', () => {
+  const draft = parseRows('1200845 OAT BAR 8.49', '6100 SLAW 2.99', '0000123456 /1200845 2.#0-');
+
+  expect(draft.lines.map((line) => line.paidPrice)).toEqual([null, '2.99']);
+});
+
 describe('amounts', () => {
   test.each([
     'OAT BAR 18,09',
@@ -108,6 +130,10 @@ describe('amounts', () => {
     'OAT BAR $18.09',
     'OAT BAR 1809 A',
     'OAT BAR 18:09',
+    'OAT BAR 18.099 A',
+    'OAT BAR 18.0 9 A',
+    'OAT BAR 18.09 M H',
+    'OAT BAR 18.09 A /',
   ])('reads the price in "%s"', (text) => {
     expect(getLines(parseRows('6100 SLAW 2.99', `1200845 ${text}`))[1]).toEqual(['1200845', '18.09', 1]);
   });
@@ -127,6 +153,8 @@ describe('amounts', () => {
     ' -8.00',
     ' 8.00 A',
     ' 800-A',
+    ' 8.000-',
+    ' 8.00-/',
     '8.00-',
   ])('reads the savings in "/1200845%s"', (text) => {
     expect(getLines(parseRows('1200845 OAT BAR 18.09', `0000123456 /1200845${text}`))).toEqual([
@@ -145,6 +173,7 @@ describe('amounts', () => {
     '24.99',
     '204.99',
     '2 @',
+    '@ 4.99',
     '7 @ 4.99',
   ])('reads the quantity in "%s"', (row) => {
     expect(getLines(parseRows('6100 SLAW 2.99', row, '800123 EGGS 9.98'))[1]).toEqual(['800123', '4.99', 2]);
@@ -195,6 +224,16 @@ describe('evidence', () => {
     expect(parseRows('6100 SLAW 2.98', '700456 TOWEL 12.97', 'SUBTOTAL 15.96').lines[0].paidPrice).toBe(
       '2.99',
     );
+  });
+
+  test('the subtotal corrects a doubled digit', () => {
+    expect(parseRows('6100 SLAW 2.99', '700456 TOWEL 122.97', 'SUBTOTAL 15.96').lines[1].paidPrice).toBe(
+      '12.97',
+    );
+  });
+
+  test('a total whose asterisks are read as letters is not the subtotal', () => {
+    expect(parseRows('6100 SLAW 2.99', 'SUBTOTAL 2.99', 'TAX 0.20', 'sss TOTAL 3.19').subtotal).toBe('2.99');
   });
 
   test('the subtotal corrects nothing when several lines could be wrong', () => {

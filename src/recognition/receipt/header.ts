@@ -13,6 +13,8 @@ const MONTH_FIRST_DATE = new RegExp(
 const YEAR_FIRST_DATE = new RegExp(`(?:^|\\D)(20\\d\\d)${SLASH}(\\d\\d)${SLASH}(\\d\\d)`);
 const MISREAD_MONTH_FIRST_DATE = /(?:^|\D)(\d\d)[/71](\d\d)[/71](20\d\d|\d\d)(?= ?\d\d:|$| )/;
 const MISREAD_YEAR_FIRST_DATE = /(?:^|\D)(20\d\d)[/71](\d\d)[/71](\d\d)(?= ?\d\d:|$| )/;
+/** A receipt prints 24-hour times. A date with AM or PM is that of a browser's printout. */
+const OTHER_DATE = /BIRTH|EXP|VALID|UNTIL|RENEW|:\d\d ?[AP]M\b/;
 /** 21, warehouse, terminal, transaction, YYMMDD and HHMM. */
 const BARCODE = /^21(\d{4})\d{7}(\d\d)(\d\d)(\d\d)\d{4}$/;
 /** Time, warehouse, terminal, transaction and operator. */
@@ -34,7 +36,7 @@ function matchBarcode(row: Row): RegExpExecArray | null {
 
 function parseDate(row: Row): CalendarDate | null {
   const isDescription = row.kind === 'item' && row.itemNumber !== null && row.description !== null;
-  if (isDescription || /BIRTH|EXP|VALID|UNTIL|RENEW/.test(row.text)) return null;
+  if (isDescription || OTHER_DATE.test(row.text)) return null;
   const barcode = matchBarcode(row);
   if (barcode) return toCalendarDate(barcode[2], barcode[3], barcode[4]);
 

@@ -3,10 +3,16 @@ import { countMatches, DIGIT, parseDigits, restoreLetters } from '../text/charac
 const MAX_ITEM_NUMBER_LENGTH = 7;
 /** The width of a printed receipt's description column, in characters. */
 const DESCRIPTION_WIDTH = 12;
-const UNIT = /^(?:LBS?|OZ|CT|PK|PC|DZ|KG|GAL|ML|IN|FT|QT|L|G)\b/;
+const UNIT = /^(?:LBS?|OZ|CT|COUNT|PK|PACK|PC|PIECE|MG|DZ|KG|GAL|ML|IN|FT|QT|L|G)\b/;
 
 const ATTACHED_DESCRIPTION = new RegExp(`^(\\d${DIGIT}{1,7}\\d)([A-Z*%]{2}.*|[A-Z*%][^A-Z\\d].*)$`);
 
+const LEADING_FLAGS = /^(?:[^\dA-Z/]+|[EF]+(?=[ \d]|$)|[A-Z](?= \d{3}))+/;
+const STRAY_LETTERS = /^(?:[A-Z]{1,2} )+(?=\d{5,7} \S{2}|000\d)/;
+// Most seven-digit item numbers start with 1 or 2, so only those digits continue into six more.
+const FLAG_READ_AS_DIGIT = /^\d (?=\d{7}\b|000\d)|^[3-9] (?=[1-9]\d{5}\b)/;
+/** The digits that recognition returns in place of the E flag. */
+const FLAG_DIGIT = /^[3568]$/;
 const LONG_NUMBER = new RegExp(`${DIGIT}(?:[ -]?${DIGIT}){7,}`, 'g');
 
 export interface ItemLabel {
@@ -24,9 +30,7 @@ export function startsWithUnit(text: string): boolean {
 
 /** Removes the E or F column and stray marks before the item number. */
 export function removeLeadingFlags(text: string): string {
-  return text
-    .replace(/^(?:[^\dA-Z/]+|[EF]+(?=[ \d]|$)|[A-Z](?= \d{3}))+/, '')
-    .replace(/^\d (?=\d{7}\b|000\d)/, '');
+  return text.replace(LEADING_FLAGS, '').replace(STRAY_LETTERS, '').replace(FLAG_READ_AS_DIGIT, '');
 }
 
 /** Splits a token such as "30669BANANAS", whose space was lost. */
@@ -47,7 +51,15 @@ function joinSplitNumber(token: string, rest: string): NumberAndRest | null {
   const [, fragment = '', description = ''] = /^(\S+) (.*[A-Z].*)$/.exec(rest) ?? [];
   const isNumber = parseDigits(fragment) !== null && token.length + fragment.length <= MAX_ITEM_NUMBER_LENGTH;
   if (!isNumber || startsWithUnit(description)) return null;
+  // "8 30500 BEEF" is item 30500 or item 830500.
+  if (FLAG_DIGIT.test(token) && /^[1-9]\d{3}/.test(fragment)) return [`?${fragment}`, description];
   return fragment.length > 2 || rest.length > DESCRIPTION_WIDTH ? [token + fragment, description] : null;
+}
+
+/** Whether token is an item number with an unread character. "80/20" starts a description. */
+function isDamagedNumber(token: string): boolean {
+  const minDigitCount = token.includes('/') ? 5 : 3;
+  return countMatches(token, /\d/g) >= Math.max(minDigitCount, token.length - 2);
 }
 
 function splitNumberColumn(text: string): NumberAndRest {
@@ -61,8 +73,7 @@ function splitNumberColumn(text: string): NumberAndRest {
   if (toItemNumber(token)) return joinSplitNumber(token, rest) ?? [token, rest];
   const attached = splitAttachedDescription(token, rest);
   if (attached) return attached;
-  const isDamagedNumber = countMatches(token, /\d/g) >= Math.max(3, token.length - 2) && !token.includes('/');
-  return isDamagedNumber ? [token, rest] : ['', text];
+  return isDamagedNumber(token) ? [token, rest] : ['', text];
 }
 
 /** Returns digits without leading zeros, or null when numberText cannot be an item number. */

@@ -61,6 +61,38 @@ describe('columns', () => {
     expect(getLines(parseRows(...text.split('|')))).toEqual(EXPECTED);
   });
 
+  test("reads text that lists each amount after the next row's label", () => {
+    const rows = ['6100 SLAW', '7100 KALE', '2.99', '8100 LEEK', '3.99', '9100 BEET', '4.99', '5.99'];
+
+    expect(getLines(parseRows(...rows, 'SUBTOTAL', '17.96', 'TAX', '0.00', 'TOTAL'))).toEqual([
+      ['6100', '2.99', 1],
+      ['7100', '3.99', 1],
+      ['8100', '4.99', 1],
+      ['9100', '5.99', 1],
+    ]);
+  });
+
+  test('gives no amount to a header row of text', () => {
+    const header = ['555 0100', 'K7 Member 111222333444'];
+
+    const draft = parseRows(...header, '6100 SLAW 2.99', '24.99', '800123 EGGS 9.98');
+
+    expect(getLines(draft)).toEqual([
+      ['6100', '2.99', 1],
+      ['800123', '4.99', 2],
+    ]);
+  });
+
+  test('keeps a misread amount of a shifted column in its own row', () => {
+    const rows = [...ROWS.slice(0, 2), formatReceiptRow('700456', 'TOWEL', '1297  '), ROWS[3]];
+    const page = transformPage(createReceiptPage(rows), ([x, y]) => [
+      x,
+      x > 560 ? y - 0.8 * RECEIPT_ROW_PITCH : y,
+    ]);
+
+    expect(getLines(parseReceipt([page]))).toEqual(EXPECTED);
+  });
+
   test.each([-0.9, -0.6, 0.6, 0.9])('aligns an amount column that is shifted by %s rows', (rowCount) => {
     const page = transformPage(createReceiptPage(ROWS), ([x, y]) => [
       x,

@@ -4,8 +4,24 @@ import { findMostFrequent, groupValues } from '../collections';
 import { hasShelfPriceEnding } from '../text/amounts';
 import { getLetterKey } from '../text/characters';
 
-import { startsWithUnit, toItemNumber } from './itemLabel';
+import { parseItemLabel, removeLeadingFlags, startsWithUnit, toItemNumber } from './itemLabel';
 import type { Row } from './rows';
+
+const MIN_ITEM_PRICE_CENTS = 300;
+
+/**
+ * A stray slash makes an item resemble savings, and a word such as DEPOSIT makes it resemble a fee.
+ * Savings and fees are round or small amounts, so a shelf price tells them apart.
+ */
+function restoreItemRow(row: Row): Row {
+  const amount = row.amount ?? 0;
+  const isShelfPrice = amount % 5 !== 0 && hasShelfPriceEnding(amount);
+  const canBeItem =
+    row.kind === 'savings' ? amount > 0 : row.kind === 'fee' && amount >= MIN_ITEM_PRICE_CENTS;
+  if (!isShelfPrice || !canBeItem) return row;
+  const label = parseItemLabel(removeLeadingFlags(row.text.replace(/ ?[/\\] ?/, ' ')));
+  return label.itemNumber !== null && label.description !== null ? { ...row, ...label, kind: 'item' } : row;
+}
 
 /** The quantity that a "2 @ 4.99" row gives to entry, or null when their amounts disagree. */
 function getMatchingQuantity(quantityRow: Row, entry: Row): number | null {
@@ -80,6 +96,13 @@ function getDescriptionKey(row: Row): string {
   return `${getLetterKey(row.description ?? '')} ${Math.abs(row.amount ?? 0)}`;
 }
 
+/** Whether partialNumber can be what remains of itemNumber, as "200345" or a stray "3" of "1200345". */
+function isPartialNumber(partialNumber: string | null, itemNumber: string | null): boolean {
+  if (partialNumber === null) return true;
+  if (itemNumber === null || itemNumber.length < 5 || partialNumber === itemNumber) return false;
+  return partialNumber.length === 1 || itemNumber.includes(partialNumber);
+}
+
 /** Copies an unread item number or amount from another unit of the same item. */
 function fillFromRepeatedLines(entries: Row[]): Row[] {
   const items = entries.filter((row) => row.kind === 'item');
@@ -88,9 +111,12 @@ function fillFromRepeatedLines(entries: Row[]): Row[] {
 
   return entries.map((row) => {
     if (row.kind !== 'item') return row;
-    if (row.itemNumber === null && row.description !== null) {
-      const duplicates = itemsByDescription.get(getDescriptionKey(row)) ?? [];
-      return { ...row, itemNumber: findMostFrequent(duplicates.map((duplicate) => duplicate.itemNumber)) };
+    if (row.description !== null) {
+      const numbers = (itemsByDescription.get(getDescriptionKey(row)) ?? []).map((item) => item.itemNumber);
+      const itemNumber = findMostFrequent(
+        numbers.filter((number) => isPartialNumber(row.itemNumber, number)),
+      );
+      if (itemNumber !== null) return { ...row, itemNumber };
     }
     if (row.itemNumber !== null && row.amount === null) {
       const duplicates = (itemsByNumber.get(row.itemNumber) ?? []).filter(
@@ -147,5 +173,6 @@ function applySigns(entries: Row[]): Row[] {
 
 /** Reduces entries to item, savings and fee rows whose amounts sum to the subtotal. */
 export function normalizeEntries(entries: Row[]): Row[] {
-  return applySigns(fillFromRepeatedLines(applyQuantities(restoreNumberBoundaries(entries))));
+  const restoredEntries = restoreNumberBoundaries(entries.map(restoreItemRow));
+  return applySigns(fillFromRepeatedLines(applyQuantities(restoredEntries)));
 }

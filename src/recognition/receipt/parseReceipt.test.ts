@@ -82,6 +82,7 @@ describe('items', () => {
     'EXEC MEMBER',
     'ICED COFFEE',
     'STREET TACOS',
+    '500 PIECE',
   ])('keeps the description "%s"', (description) => {
     expect(parseRows(`6100 ${description} 2.99`).lines).toMatchObject([{ itemNumber: '6100', description }]);
   });
@@ -140,6 +141,16 @@ describe('items', () => {
       subtotal: '15.96',
       lines: [{ itemNumber: '6100' }, { itemNumber: '700456' }],
     });
+  });
+
+  test('does not take an intermediate subtotal for an unread last one', () => {
+    const draft = parseRows('6100 SLAW 2.99', 'SUBTOTAL 2.99', '700456 TOWEL 12.97', '800123 EGGS 4.99');
+
+    expect(draft).toMatchObject({ subtotal: null, lines: [{}, {}, {}] });
+  });
+
+  test('keeps an item with a shelf price and a fee keyword', () => {
+    expect(getLines('700456 DEPOSIT BOX 49.99')).toEqual([['700456', '49.99', 1]]);
   });
 
   test('takes no payment row for an item when the subtotal is unread', () => {
@@ -204,14 +215,19 @@ describe('savings', () => {
 });
 
 describe('fees', () => {
-  test.each(['4500 CA REDEMP VA', 'ECO FEE', '9400 DEPOSIT VL/6100', '4500 CA REDEMP VAL T EE/6100', 'CRV'])(
-    'counts "%s" in feeTotal and not as a line',
-    (label) => {
-      const draft = parseRows('6100 SODA 8.99', `${label} 0.60`);
+  test.each([
+    '4500 CA REDEMP VA',
+    'ECO FEE',
+    '9400 DEPOSIT VL/6100',
+    '4500 CA REDEMP VAL T EE/6100',
+    'CRV',
+    '4500 CA REOEMP VA',
+    '4500 EC0 FFE BAT',
+  ])('counts "%s" in feeTotal and not as a line', (label) => {
+    const draft = parseRows('6100 SODA 8.99', `${label} 0.60`);
 
-      expect(draft).toMatchObject({ feeTotal: '0.60', lines: [{ paidPrice: '8.99' }] });
-    },
-  );
+    expect(draft).toMatchObject({ feeTotal: '0.60', lines: [{ paidPrice: '8.99' }] });
+  });
 });
 
 describe('voids', () => {
@@ -242,6 +258,18 @@ describe('voids', () => {
 
   test('cancels one unit of a quantity', () => {
     expect(getLines('3 @ 8.99', '6100 SLAW 26.97', 'VOID', '6100 SLAW 8.99-')).toEqual([['6100', '8.99', 2]]);
+  });
+
+  test('cancels several lines with one quantity', () => {
+    const units = ['6100 SLAW 8.99', '6100 SLAW 8.99', '7 MILK 2.79'];
+
+    expect(getLines(...units, 'VOID', '2 @ 8.99', '6100 SLAW 17.98-')).toEqual([['7', '2.79', 1]]);
+  });
+
+  test('cancels savings without their item', () => {
+    const lines = getLines('6100 SLAW 8.99', '0000123456 /6100 2.00-', 'VOID', '0000123456 /6100 2.00');
+
+    expect(lines).toEqual([['6100', '8.99', 1]]);
   });
 
   test('is not a refund when the only other item remains', () => {

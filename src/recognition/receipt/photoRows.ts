@@ -1,7 +1,7 @@
 import type { RecognizedPage } from '@/platform/types';
 
 import { getMedian } from '../collections';
-import { getCenterY, getSlope, getUprightBoxes, type TextBox } from '../layout/boxes';
+import { getCenterX, getCenterY, getSlope, getUprightBoxes, type TextBox } from '../layout/boxes';
 import { joinAdjacentBoxes, joinBoxes } from '../layout/joinBoxes';
 
 import { alignAmounts, type LoneAmount } from './alignAmounts';
@@ -14,6 +14,8 @@ const OFFSET_COST = 0.6;
 const SEARCH_RADIUS = 4;
 /** A label that ends in an amount, such as "VODKA 1.75", takes another only when it is well aligned. */
 const REPLACEMENT_COST = 2;
+/** What remains of a misread amount, such as "1089" or "1 0.89 A". */
+const AMOUNT_FRAGMENT = /^(?=(?:.*\d){2})[\d .,:-]{2,9}[A-Z]?$/;
 
 interface Column {
   boxes: TextBox[];
@@ -57,18 +59,29 @@ function locateAmounts(labels: Column, rows: Row[], amounts: Column): LoneAmount
         if (Math.abs(offset) > MAX_OFFSET || gap < (hasAmount ? 0 : -2 * amountBox.height)) return [];
         return { rowIndex, offset, cost: OFFSET_COST * offset ** 2 + (hasAmount ? REPLACEMENT_COST : 0) };
       });
-    return { amount: parseLoneAmount(amountBox.text) ?? 0, candidates, precedingRowIndex: nearestIndex - 1 };
+    const { text } = amountBox;
+    return { amount: parseLoneAmount(text), text, candidates, precedingRowIndex: nearestIndex - 1 };
   });
+}
+
+/** The boxes of the amount column. A misread one counts too, so that it does not join another row's label. */
+function findAmountBoxes(boxes: TextBox[]): TextBox[] {
+  // An amount to the left of most text is a unit price or a misread item number.
+  const textLeft = getMedian(boxes.filter((box) => /[A-Z]{3}/.test(box.text)).map((box) => box.left));
+  const validBoxes = new Set(
+    boxes.filter((box) => box.left > textLeft && parseLoneAmount(box.text) !== null),
+  );
+  if (validBoxes.size === 0) return [];
+  const columnLeft = getMedian([...validBoxes].map((box) => box.left));
+  return boxes.filter(
+    (box) => validBoxes.has(box) || (getCenterX(box) > columnLeft && AMOUNT_FRAGMENT.test(box.text)),
+  );
 }
 
 /** Rebuilds the printed rows of a photo from its geometry. */
 export function readPhotoRows(page: RecognizedPage): Row[] {
   const boxes = joinAdjacentBoxes(getUprightBoxes(page)).filter((box) => !isFlag(box.text));
-  // An amount to the left of most text is a unit price or a misread item number.
-  const textLeft = getMedian(boxes.filter((box) => /[A-Z]{3}/.test(box.text)).map((box) => box.left));
-  const amountBoxes = new Set(
-    boxes.filter((box) => box.left > textLeft && parseLoneAmount(box.text) !== null),
-  );
+  const amountBoxes = new Set(findAmountBoxes(boxes));
   const labelBoxes = joinBoxes(
     boxes.filter((box) => !amountBoxes.has(box)),
     Infinity,

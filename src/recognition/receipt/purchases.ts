@@ -32,8 +32,8 @@ function findPurchases(basket: Basket, itemNumber: string | null): Purchase[] {
   return (basket.purchasesByNumber.get(itemNumber) ?? []).filter((purchase) => purchase.quantity > 0);
 }
 
-/** Cancels row.quantity units, with their share of the savings. */
-function voidPurchase(basket: Basket, row: Row): void {
+/** Cancels one of the row.quantity units of a voided row, with its share of the savings. */
+function voidUnit(basket: Basket, row: Row): void {
   const hasSameUnitPrice = ({ amount, quantity }: Purchase) =>
     quantity > 0 && amount !== null && amount * row.quantity === -(row.amount ?? 0) * quantity;
   const matches = findPurchases(basket, row.itemNumber);
@@ -41,14 +41,31 @@ function voidPurchase(basket: Basket, row: Row): void {
     matches.findLast(hasSameUnitPrice) ?? matches.at(-1) ?? basket.purchases.findLast(hasSameUnitPrice);
   if (!purchase) return;
 
-  const remainingShare = Math.max(0, purchase.quantity - row.quantity) / purchase.quantity;
-  purchase.quantity = Math.round(purchase.quantity * remainingShare);
+  const remainingShare = (purchase.quantity - 1) / purchase.quantity;
+  purchase.quantity -= 1;
   purchase.amount = purchase.amount && Math.round(purchase.amount * remainingShare);
   purchase.savings = purchase.savings && Math.round(purchase.savings * remainingShare);
 }
 
+/** Takes back savings that were voided without their item. */
+function voidSavings(basket: Basket, row: Row): void {
+  const hasSameSavings = (purchase: Purchase) => purchase.savings === row.amount;
+  const purchase =
+    findPurchases(basket, row.itemNumber).findLast(hasSameSavings) ??
+    basket.purchases.findLast(hasSameSavings);
+  if (purchase) purchase.savings = 0;
+}
+
+function isVoidedItem(row?: Row): boolean {
+  return row?.kind === 'item' && (row.amount ?? 0) < 0;
+}
+
 function hasNoSavings(purchase: Purchase): boolean {
   return purchase.savings === 0;
+}
+
+function isUnnumberedItem(purchase: Purchase): boolean {
+  return purchase.itemNumber === null && purchase.description !== null && hasNoSavings(purchase);
 }
 
 /** Whether a savings row's reference is the purchase's number with a recognition error in either. */
@@ -56,7 +73,9 @@ function isMisreadReference(row: Row, purchase: Purchase): boolean {
   const [reference, number] = [restoreDigits(row.numberText), restoreDigits(purchase.numberText)];
   if (purchase.quantity === 0 || number.length < 3 || reference.length < 3) return false;
   // A slash that is read as a digit attaches to the reference.
-  return reference.endsWith(number) || isSimilar(reference, number, 1);
+  if (reference.endsWith(number)) return true;
+  // So do the digits of an unread amount.
+  return (number.length >= 5 && reference.startsWith(number)) || isSimilar(reference, number, 1);
 }
 
 /** The purchases that a savings row can refer to, in printed order. */
@@ -75,6 +94,8 @@ function findSavingsTargets(basket: Basket, row: Row, canLackRows: boolean): Pur
     (purchase) => hasNoSavings(purchase) && isMisreadReference(row, purchase),
   );
   if (nearMatch) return [nearMatch];
+  const unnumbered = basket.purchases.filter(isUnnumberedItem);
+  if (row.itemNumber !== null && unnumbered.length === 1) return unnumbered;
   const isOtherItem = row.itemNumber !== null && !previous.numberText.includes(row.itemNumber);
   return canLackRows && isOtherItem ? [] : [previous];
 }
@@ -107,14 +128,15 @@ function applySavings(row: Row, targets: Purchase[]): void {
  */
 export function buildPurchases(entries: Row[], canLackRows: boolean): Purchase[] {
   const basket: Basket = { purchases: [], purchasesByNumber: new Map() };
-  for (const row of entries) {
-    const amount = row.amount ?? 0;
-    if (row.kind === 'item') {
-      if (amount < 0) voidPurchase(basket, row);
-      else addPurchase(basket, row);
-    }
-    // Positive savings reverse those of a voided item, which voidPurchase has already removed.
-    if (row.kind === 'savings' && amount <= 0) {
+  for (const [index, row] of entries.entries()) {
+    if (isVoidedItem(row)) {
+      for (let count = 0; count < row.quantity; count += 1) voidUnit(basket, row);
+    } else if (row.kind === 'item') {
+      addPurchase(basket, row);
+    } else if (row.kind === 'savings' && (row.amount ?? 0) > 0) {
+      // voidUnit removes the savings of a voided item.
+      if (!isVoidedItem(entries[index - 1]) && !isVoidedItem(entries[index + 1])) voidSavings(basket, row);
+    } else if (row.kind === 'savings') {
       const targets = findSavingsTargets(basket, row, canLackRows);
       if (targets.length > 0) applySavings(row, targets);
       else basket.purchases.push({ ...row, description: null, amount: null, savings: null });

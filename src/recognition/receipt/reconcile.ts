@@ -20,11 +20,20 @@ function canFillAmount(row: Row, amount: Cents, fragments: string[]): boolean {
   );
 }
 
+/** Whether misreadAmount is amount with one digit of its dollars doubled, as 100.89 is for 10.89. */
+function hasDoubledDigit(misreadAmount: Cents, amount: Cents): boolean {
+  const digits = String(amount);
+  return [...digits.slice(0, -2)].some(
+    (_, index) => digits.slice(0, index + 1) + digits.slice(index) === String(misreadAmount),
+  );
+}
+
 /** Whether row.amount is a likely misreading of amount. */
 function canCorrectAmount(row: Row, amount: Cents, duplicates: Row[]): boolean {
   if (row.amount === null || Math.sign(amount) !== Math.sign(row.amount)) return false;
   if (!isSimilar(String(row.amount), String(amount), 1)) return false;
   if (row.itemNumber !== null && duplicates.some((duplicate) => duplicate.amount === amount)) return true;
+  if (hasDoubledDigit(row.amount, amount)) return true;
   if (row.kind === 'savings') return row.amount % 5 !== 0 && amount % 10 === 0;
   return (
     row.kind === 'item' &&

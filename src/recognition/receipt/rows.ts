@@ -55,6 +55,8 @@ const COUPON_NUMBER = /^[0ODQ]{3}(?=.{0,4}\d)[\dA-Z]{5,7}/;
 const SAVINGS_KEYWORD = /^(?:[\dA-Z ]*?\d)?\W*(?:[TI1]PD|(?:CPN|IRC)(?= ?[/\d]))/;
 // Only the coupon number precedes the slash. "123456 B/S THIGHS" and "123456 80/20 BEEF" are items.
 const SAVINGS_SLASH = new RegExp(`^(?:[A-Z]?${DIGIT}{3,12}(?: \\d{4,}| \\d+ )?)?[^\\dA-Z/]{0,4}[/\\\\]`);
+// A marker line across an item number can be read as a slash, as in "1200/345 OAT BAR".
+const CROSSED_ITEM_NUMBER = /^[1-9]\d{2,4}[/\\]\d{1,4} [A-Z]{2}/;
 
 function joinPatterns(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map((pattern) => pattern.source).join('|'));
@@ -79,7 +81,7 @@ function parseMemberLabel(text: string): Label | null {
 /** Parses "0000123456 /1200345" and "2012345 TPD/1200345", also with the slash misread or lost. */
 function parseSavingsLabel(text: string): Label | null {
   const prefix = SAVINGS_KEYWORD.exec(text) ?? SAVINGS_SLASH.exec(text) ?? COUPON_NUMBER.exec(text);
-  if (!prefix) return null;
+  if (!prefix || CROSSED_ITEM_NUMBER.test(text)) return null;
   const reference = text.slice(prefix[0].length).replace(/^.*\/|[^\dA-Z]/g, '');
   const numberText = countMatches(reference, /\d/g) * 2 > reference.length ? reference : '';
   return { kind: 'savings', numberText, itemNumber: toItemNumber(numberText) };
@@ -90,10 +92,17 @@ function parseQuantityLabel(text: string): Label | null {
   return quantity > 0 ? { kind: 'quantity', quantity } : null;
 }
 
+function isFeeLabel(text: string): boolean {
+  const hasMisreadKeyword =
+    text.split(' ').some((word) => isSimilar(word, 'REDEMP', 1)) ||
+    isSimilar(/\bEC[O0] ?\w{3}\b/.exec(text)?.[0] ?? '', 'ECO FEE', 1);
+  return hasMisreadKeyword || FEE.test(text);
+}
+
 function parseKeywordLabel(text: string): Label | null {
   const letters = text.replace(/0/g, 'O');
   if (/^VO[I1L]D(?:ED)?\W*$/.test(letters)) return { kind: 'void' };
-  if (FEE.test(letters) || FEE.test(text)) return { kind: 'fee' };
+  if (isFeeLabel(letters) || isFeeLabel(text)) return { kind: 'fee' };
   // A description can contain any keyword, as in "1234567 VISA GIFT CARD".
   if (/^\d{3,7} [A-Z]/.test(text) && !text.includes('ACTIVATED')) return null;
   if (MARKER.test(letters) || DATE_OR_TIME.test(text)) return { kind: 'marker' };
@@ -101,6 +110,8 @@ function parseKeywordLabel(text: string): Label | null {
 }
 
 function parseLabel(labelText: string): Label {
+  // The count was not read. The unit price and the next row's amount give it.
+  if (labelText === '@') return { kind: 'quantity' };
   const text = removeLeadingFlags(labelText.replace(/^VOID (?=.*\d{3})/, ''));
   return (
     parseQuantityLabel(text) ??

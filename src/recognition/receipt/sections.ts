@@ -37,8 +37,25 @@ function restoreSubtotalRow(rows: Row[]): Row[] {
   return rows.map((row) => (row === subtotalRow ? { ...row, kind: 'subtotal' } : row));
 }
 
+/** A cashier can print a subtotal and then scan more items. */
+function removeInterimSubtotals(rows: Row[]): Row[] {
+  const items = rows.filter(
+    (row) => isPricedItem(row) && row.numberText.length > 3 && row.description !== null && !row.isLowerCase,
+  );
+  // One such row can be a misread payment row.
+  const secondLastItemIndex = rows.findIndex((row) => row === items.at(-2));
+  return rows.filter((row, index) => row.kind !== 'subtotal' || index > secondLastItemIndex);
+}
+
+/** The asterisks of "**** TOTAL" can be read as letters that resemble SUB. Only the total follows the tax. */
+function restoreTotalRow(rows: Row[]): Row[] {
+  return rows.map((row, index) => {
+    const followsTax = rows[index - 1]?.kind === 'tax' && rows[index - 2]?.kind === 'subtotal';
+    return row.kind === 'subtotal' && followsTax ? { ...row, kind: 'total' } : row;
+  });
+}
+
 function findEndIndex(rows: Row[]): number {
-  // A cashier can print a subtotal and then scan more items.
   const subtotalIndex = rows.findLastIndex((row) => row.kind === 'subtotal');
   if (subtotalIndex >= 0) return subtotalIndex;
   const lastItemIndex = rows.findLastIndex((row) => isPricedItem(row) && row.numberText.length > 2);
@@ -87,7 +104,7 @@ function findSubtotals(footerRows: Row[]): Cents[] {
 
 /** Separates the purchases of one page from its header and footer. */
 export function splitSections(pageRows: Row[]): ReceiptSections {
-  const rows = restoreSubtotalRow(pageRows);
+  const rows = restoreSubtotalRow(removeInterimSubtotals(restoreTotalRow(pageRows)));
   const endIndex = findEndIndex(rows);
   const startIndex = findStartIndex(rows.slice(0, endIndex));
   const bodyRows = rows.slice(startIndex, endIndex);

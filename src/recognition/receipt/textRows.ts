@@ -1,9 +1,10 @@
-import type { Cents } from '@/utils/money';
-
 import { isMostlyLowerCase, normalizeText } from '../text/characters';
 
 import { alignAmounts, type LoneAmount } from './alignAmounts';
+import { normalizeEntries } from './normalizeEntries';
+import { getEntryTotal } from './reconcile';
 import { createRow, isFlag, parseRow, type Row } from './rows';
+import { splitSections } from './sections';
 
 /**
  * Plain text lists some labels, then their amounts. These are the costs of taking a label from the block
@@ -47,7 +48,7 @@ function joinNumberColumns(rows: Row[]): Row[] {
     const isColumnPair = count > 0 && labels.length === count && labels.every(isLabelWithoutNumber);
     numbers.forEach((row, offset) => {
       const label = isColumnPair ? labels[offset] : undefined;
-      joinedRows.push(label ? createRow(`${row.text} ${label.text}`, label.amount) : row);
+      joinedRows.push(label ? createRow(`${row.text} ${label.text}`, label.amount, label.isLowerCase) : row);
     });
     index += isColumnPair ? 2 * count : numbers.length;
   }
@@ -57,7 +58,7 @@ function joinNumberColumns(rows: Row[]): Row[] {
 /** Consecutive labels without an amount, and the lone amounts that follow them. */
 interface Block {
   rowIndexes: number[];
-  amounts: { amount: Cents; precedingRowIndex: number }[];
+  amounts: Omit<LoneAmount, 'candidates'>[];
 }
 
 function splitBlocks(lines: Row[]): { rows: Row[]; blocks: Block[] } {
@@ -66,9 +67,11 @@ function splitBlocks(lines: Row[]): { rows: Row[]; blocks: Block[] } {
   const blocks = [block];
   for (const line of lines) {
     if (line.amount !== null && isFlag(line.text)) {
-      block.amounts.push({ amount: line.amount, precedingRowIndex: rows.length - 1 });
+      block.amounts.push({ amount: line.amount, text: line.text, precedingRowIndex: rows.length - 1 });
       continue;
     }
+    // The rows above the member number are the header, which has no amounts.
+    if (line.kind === 'member' && blocks.length === 1 && block.amounts.length === 0) block.rowIndexes = [];
     if (
       block.amounts.length > 0 ||
       (line.amount !== null && line.kind !== 'quantity' && block.rowIndexes.length > 0)
@@ -82,21 +85,27 @@ function splitBlocks(lines: Row[]): { rows: Row[]; blocks: Block[] } {
   return { rows, blocks };
 }
 
-function locateAmounts(blocks: Block[]): LoneAmount[] {
+/** With a costWeight of 0, only the order of the amounts decides, and not their positions. */
+function locateAmounts(blocks: Block[], costWeight: number): LoneAmount[] {
   return blocks.flatMap(({ amounts }, blockIndex) =>
-    amounts.map(({ amount, precedingRowIndex }, index) => {
+    amounts.map((amount, index) => {
       const candidates = [...COST_BY_BLOCK_DISTANCE].flatMap(([blockDistance, blockCost]) =>
         (blocks[blockIndex + blockDistance]?.rowIndexes ?? [])
           .slice(Math.max(0, index - SEARCH_RADIUS), index + SEARCH_RADIUS)
           .map((rowIndex) => ({
             rowIndex,
             offset: 0,
-            cost: blockCost + DISTANCE_COST * Math.abs(precedingRowIndex - rowIndex),
+            cost: costWeight * blockCost + DISTANCE_COST * Math.abs(amount.precedingRowIndex - rowIndex),
           })),
       );
-      return { amount, precedingRowIndex, candidates };
+      return { ...amount, candidates };
     }),
   );
+}
+
+function sumsToSubtotal(rows: Row[]): boolean {
+  const { entries, subtotals } = splitSections(rows);
+  return subtotals.includes(getEntryTotal(normalizeEntries(entries)));
 }
 
 /** Rebuilds the printed rows from plain text, in which a row's columns can be separate lines. */
@@ -106,5 +115,9 @@ export function readTextRows(text: string): Row[] {
     .map((line) => parseRow(normalizeText(line), isMostlyLowerCase(line)))
     .filter((line) => line.amount !== null || !isFlag(line.text));
   const { rows, blocks } = splitBlocks(joinNumberColumns(lines));
-  return alignAmounts(rows, locateAmounts(blocks));
+  const rowsByPosition = alignAmounts(rows, locateAmounts(blocks, 1));
+  if (sumsToSubtotal(rowsByPosition)) return rowsByPosition;
+  // On tilted paper, each amount can be listed after the next row's label. The subtotal must confirm that.
+  const rowsByOrder = alignAmounts(rows, locateAmounts(blocks, 0));
+  return sumsToSubtotal(rowsByOrder) ? rowsByOrder : rowsByPosition;
 }

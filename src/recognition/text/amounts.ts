@@ -6,7 +6,8 @@ const SEPARATOR = ' ?[.,·] ?';
 const MINUS = '[-~=_]';
 // A tax code can be misread as a digit, and a digital receipt's is one. L, M and O would match "1.75L".
 const TAX_CODE = '(?:[A-HNPRXY][^ ]?|\\d| [^ ]{1,2})';
-const SUFFIX = `( ?${MINUS})? ?${TAX_CODE}?[ .,:;'"*|]*$`;
+// The exit checker's marker line can add a letter or a mark beside the tax code.
+const SUFFIX = `( ?${MINUS})? ?(?:${TAX_CODE}|[A-Z]{1,2} [A-Z])?[ .,:;'"*|/)]*$`;
 const DOLLARS = `(?:\\d\\d?[,.]${DIGIT}{3}|${DIGIT}{1,5})`;
 
 const SEPARATE_AMOUNT = new RegExp(
@@ -55,8 +56,16 @@ function matchAmountWithoutPoint(text: string): LabeledAmount | null {
   return match && { label: '', amount: toSignedCents(match[1], match[2] ?? match[3], match[4]) };
 }
 
+/** Restores two-digit cents: "18.449 A" repeats a digit, and "18.4 9" has an extra space. */
+function restoreCents(text: string): string {
+  return text
+    .replace(/([.,])(?:(\d)\2(\d)|(\d)(\d)\5)(?=-| [AEHNY]$)/, '$1$2$3$4$5')
+    .replace(/(\d[.,]\d) (\d)(?=-?(?: ?[AEHNY])?$)/, '$1$2');
+}
+
 /** Splits normalized text such as "BATH TOWEL 12,97 A" into its label and final amount. */
-export function splitTrailingAmount(text: string): LabeledAmount | null {
+export function splitTrailingAmount(rowText: string): LabeledAmount | null {
+  const text = restoreCents(rowText);
   return matchSeparateAmount(text) ?? matchAttachedAmount(text) ?? matchAmountWithoutPoint(text);
 }
 
