@@ -20,7 +20,12 @@ export function Badge({ label, icon, tone = 'neutral', style }: BadgeProps): Rea
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText
+        variant="captionStrong"
+        color={foreground}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -36,4 +41,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.badge,
   },
+  label: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { radii, spacing, useTheme } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONE_COLORS } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon: IconName;
@@ -19,6 +20,7 @@ interface NoticeProps {
 export function Notice({ icon, tone = 'neutral', title, message, children }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'warning' || tone === 'danger' ? message : undefined);
   return (
     <View
       aria-live="polite"

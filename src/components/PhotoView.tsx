@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsOffline } from '@/services/resource';
 import { createThemedStyles, radii } from '@/theme';
 
 import { Icon } from './Icon';
@@ -27,15 +28,18 @@ export function PhotoView({
   children,
 }: PhotoViewProps): ReactElement {
   const styles = useStyles();
-  const [failedUri, setFailedUri] = useState<string | null>(null);
-  const isMissing = uri === null || uri === failedUri;
+  // A failed photo is requested again when the connection state changes.
+  const attemptKey = `${uri} ${useIsOffline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
+  if (failedAttemptKey !== null && failedAttemptKey !== attemptKey) setFailedAttemptKey(null);
+  const isMissing = uri === null || attemptKey === failedAttemptKey;
   return (
     <View style={[styles.frame, style]}>
-      {isMissing ? (
+      {isMissing && !blurHash ? (
         <Icon name="pricetag-outline" size={28} color="textSecondary" />
       ) : (
         <Image
-          source={{ uri, headers }}
+          source={isMissing ? undefined : { uri, headers }}
           recyclingKey={uri}
           placeholder={blurHash ? { blurhash: blurHash } : undefined}
           placeholderContentFit="cover"
@@ -43,7 +47,7 @@ export function PhotoView({
           transition={150}
           accessible={accessibilityLabel !== undefined}
           accessibilityLabel={accessibilityLabel ?? ''}
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ReceiptDraftLine } from '@/recognition';
 import { spacing } from '@/theme';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { CurrencySign } from './CurrencySign';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
@@ -76,11 +76,7 @@ export function ReceiptLineSheet({
           {...getFieldProps('paidPrice')}
           inputMode="decimal"
           hint={t('line.paidPriceHint')}
-          leading={
-            <AppText variant="bodyLarge" color="textSecondary" aria-hidden>
-              $
-            </AppText>
-          }
+          leading={<CurrencySign />}
           containerStyle={styles.wideColumn}
         />
         <LineField

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_QUERY_LENGTH } from '@/services/search';
 import { sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { TextField, type TextFieldProps } from './TextField';
 import { Touchable } from './Touchable';
-
-const MAX_QUERY_LENGTH = 80;
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;

@@ -5,9 +5,10 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -15,6 +16,7 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useOpenSheetCount } from './sheetState';
+import { useAndroidBack } from './useAndroidBack';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -31,12 +33,15 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
     isMountedRef.current = true;
+    // The sheet avoids only a keyboard that one of its own fields opened.
+    Keyboard.dismiss();
     modalRef.current?.present();
     useOpenSheetCount.setState((count) => count + 1);
     return () => {
@@ -45,14 +50,9 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
     };
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(onClose);
+  // A notification can open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
 
   return (
     <BottomSheetModal

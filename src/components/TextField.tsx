@@ -5,6 +5,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -39,6 +40,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const reportFocusToSheet = useSheetFocusReport();
   const messageColor = getMessageColor(error, warning);
+  useAnnouncement(error);
   const message = error ?? warning ?? hint;
   const hasProblem = messageColor !== 'textSecondary';
 
@@ -63,6 +65,8 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          // Also gives iOS's numeric keypads a Done button.
+          enterKeyHint="done"
           maxFontSizeMultiplier={2}
           style={[styles.input, style]}
           onFocus={(event) => {

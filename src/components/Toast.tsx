@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +16,7 @@ const BOTTOM_OFFSET = 96;
 
 export interface ToastOptions {
   message: string;
-  /** The default is `bottom`. */
+  /** The default is `bottom`, unless the keyboard would cover it. */
   position?: 'top' | 'bottom';
   action?: { label: string; onPress(): void };
 }
@@ -32,6 +33,7 @@ export function useToast(): (toast: ToastOptions) => void {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [toast, setToast] = useState<ToastOptions | null>(null);
 
   useEffect(() => {
@@ -48,7 +50,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         <View
           style={[
             styles.container,
-            toast.position === 'top'
+            toast.position === 'top' || isKeyboardVisible
               ? { top: insets.top + spacing.sm }
               : { bottom: insets.bottom + BOTTOM_OFFSET },
             !toast.action && styles.inert,

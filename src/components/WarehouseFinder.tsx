@@ -9,6 +9,7 @@ import { sortByDistance, useHomeWarehouse, useWarehouses, useWarehouseSearch } f
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { LoadFailure } from './LoadFailure';
+import { NoWarehouses } from './NoWarehouses';
 import { RowGroup } from './RowGroup';
 import { SearchField } from './SearchField';
 import { SectionTitle } from './SectionTitle';
@@ -53,13 +54,7 @@ export function WarehouseFinder({ selectedId, onSelect }: WarehouseFinderProps):
     const resource = query === '' ? warehouses : matches;
     if (resource.status === 'loading') return <SkeletonRows />;
     if (resource.status !== 'ready') return <LoadFailure resource={resource} offlineMessage={t('offline')} />;
-    if (warehouses.data?.length === 0) {
-      return (
-        <EmptyState icon="storefront-outline" title={t('none.title')} message={t('none.message')}>
-          <Button label={t('none.action')} isBusy={warehouses.isRefreshing} onPress={warehouses.refetch} />
-        </EmptyState>
-      );
-    }
+    if (warehouses.data?.length === 0) return <NoWarehouses resource={warehouses} />;
     if (query !== '') {
       if (resource.data.length > 0) return renderRows(resource.data);
       return (

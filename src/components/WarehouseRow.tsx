@@ -9,6 +9,7 @@ import { formatMiles } from '@/utils/distance';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
+import { formatWarehouseAddress } from './warehouseAddress';
 
 interface WarehouseRowProps {
   warehouse: Warehouse;
@@ -17,12 +18,12 @@ interface WarehouseRowProps {
 }
 
 export function WarehouseRow({ warehouse, isSelected = false, onPress }: WarehouseRowProps): ReactElement {
-  const { t } = useTranslation(['common', 'warehouses']);
-  const { name, number, street, city, region, activeDealCount, distanceMiles } = warehouse;
+  const { t } = useTranslation();
+  const { name, activeDealCount, distanceMiles } = warehouse;
   return (
     <ListRow
       title={name}
-      subtitle={t('warehouses:address', { number, address: street ?? city, region })}
+      subtitle={formatWarehouseAddress(warehouse)}
       leading={
         <IconTile
           name={isSelected ? 'checkmark' : 'storefront-outline'}

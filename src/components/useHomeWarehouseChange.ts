@@ -3,20 +3,16 @@ import { useTranslation } from 'react-i18next';
 import type { Warehouse } from '@/api/generated';
 import { useDeviceActions, useDeviceSettings } from '@/services/device';
 
-import { useNotificationPrompt } from './NotificationPrompt';
 import { useSaveAction } from './useSaveAction';
+import { useSubscribeAction } from './useSubscription';
 
 /** Returns changeHomeWarehouse, whose toast offers alerts unless the device is already subscribed. */
 export function useHomeWarehouseChange(): (warehouse: Warehouse) => Promise<boolean> {
   const { t } = useTranslation('warehouses');
   const { subscribedWarehouseIds } = useDeviceSettings();
-  const { setHomeWarehouse, setSubscribed } = useDeviceActions();
+  const { setHomeWarehouse } = useDeviceActions();
   const runSave = useSaveAction();
-  const offerNotifications = useNotificationPrompt();
-
-  async function subscribeToWarehouse({ id, name }: Warehouse): Promise<void> {
-    if (await runSave(setSubscribed(id, true), { message: t('subscribed', { name }) })) offerNotifications();
-  }
+  const subscribeToWarehouse = useSubscribeAction();
 
   return (warehouse) =>
     runSave(setHomeWarehouse(warehouse.id), {

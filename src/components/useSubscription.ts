@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Warehouse } from '@/api/generated';
 import { useDeviceActions, useDeviceSettings } from '@/services/device';
 
 import { useNotificationPrompt } from './NotificationPrompt';
@@ -20,5 +23,16 @@ export function useSubscription(warehouseId: string): Subscription {
       const isSaved = await runSave(deviceActions.setSubscribed(warehouseId, isSubscribed));
       if (isSaved && isSubscribed) offerNotifications();
     },
+  };
+}
+
+/** Returns subscribeToWarehouse, for a control that shows no state: a toast confirms it. */
+export function useSubscribeAction(): (warehouse: Warehouse) => Promise<void> {
+  const { t } = useTranslation('warehouses');
+  const { setSubscribed } = useDeviceActions();
+  const runSave = useSaveAction();
+  const offerNotifications = useNotificationPrompt();
+  return async ({ id, name }) => {
+    if (await runSave(setSubscribed(id, true), { message: t('subscribed', { name }) })) offerNotifications();
   };
 }

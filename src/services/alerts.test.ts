@@ -10,14 +10,14 @@ import { createTestPlatform } from '../../dev/testing/createTestPlatform';
 import { renderService } from '../../dev/testing/renderService';
 
 import { useAlertActions, useAlerts, useUnreadAlertCount } from './alerts';
-import { useRefundTotals } from './receipts';
+import { getRefundTotals, useReceipts } from './receipts';
 
 async function renderInbox(alerts) {
   const platform = createTestPlatform({ records: { alerts } });
   const { result, session } = await renderService(platform, () => ({
     inbox: useAlerts(),
     unreadCount: useUnreadAlertCount(),
-    totals: useRefundTotals(),
+    totals: getRefundTotals(useReceipts().data?.flatMap(({ lines }) => lines) ?? []),
     ...useAlertActions(),
   }));
   await waitFor(() => expect(result.current.inbox.status).toBe('ready'));

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { Alert } from '@/api/generated';
 import { INBOX_RECORD_ID } from '@/outbox/operations';
@@ -39,4 +40,19 @@ export function useAlertActions(): AlertActions {
       if (until) await outbox.enqueue({ type: 'markAlertsRead', recordId: INBOX_RECORD_ID, until });
     },
   };
+}
+
+/** On opening a deal or receipt, marks the alerts about it as read. Alerts that arrive later stay unread. */
+export function useMarkRecordAlertsRead(refId: string): void {
+  const alerts = useAlerts().data;
+  const { markAlertRead } = useAlertActions();
+  const isInboxLoaded = alerts !== undefined;
+  const markAlerts = useEffectEvent((recordId: string) => {
+    const unreadAlerts = alerts?.filter((alert) => alert.refId === recordId && !alert.read) ?? [];
+    // After a storage error the alert stays unread, which needs no message.
+    for (const { id } of unreadAlerts) markAlertRead(id).catch(() => undefined);
+  });
+  useEffect(() => {
+    if (isInboxLoaded) markAlerts(refId);
+  }, [isInboxLoaded, refId]);
 }

@@ -18,7 +18,7 @@ export type { DealBody } from '@/outbox/operations';
 export type { DealDetails } from './cache/queries';
 export { normalizeItemNumber } from './overlays/records';
 
-const MIN_POSTED_ITEM_NUMBER_LENGTH = 4;
+export const MIN_POSTED_ITEM_NUMBER_LENGTH = 4;
 
 /**
  * The data is null for a removed deal. Until the detail has loaded, it is any cached copy of the deal, with

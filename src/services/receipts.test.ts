@@ -13,7 +13,7 @@ import { renderService } from '../../dev/testing/renderService';
 
 import { useReceiptPhotoSource } from './media';
 import { useReceiptDraft } from './receiptDraft';
-import { useReceiptActions, useReceipts, useRefundTotals } from './receipts';
+import { getRefundTotals, useReceiptActions, useReceipts } from './receipts';
 
 const INPUT = {
   warehouseId: WAREHOUSE_ID,
@@ -24,7 +24,7 @@ const INPUT = {
 async function renderReceipts(receipts, platform = createTestPlatform({ records: { receipts } })) {
   const rendered = await renderService(platform, () => ({
     receipts: useReceipts(),
-    totals: useRefundTotals(),
+    totals: getRefundTotals(useReceipts().data?.flatMap(({ lines }) => lines) ?? []),
     getPhotoSource: useReceiptPhotoSource(),
     ...useReceiptActions(),
   }));

@@ -9,7 +9,7 @@ import { useNow } from '@/utils/useNow';
 import { getReceiptsQuery, getWarehousesQuery } from './cache/queries';
 import { useDeviceSettings } from './device';
 import { useOutboxEntries } from './outbox';
-import { applyReceiptEntry, expireLine, getRefundTotals, type RefundTotals } from './overlays/receipts';
+import { applyReceiptEntry, expireLine } from './overlays/receipts';
 import { overlayEntries, type Synced } from './overlays/records';
 import { getListData, mapResource, type Resource, useResource } from './resource';
 import { useSession } from './session/SessionProvider';
@@ -38,11 +38,6 @@ export function useReceipts(): Resource<Synced<Receipt>[]> {
 /** The data is null when the receipt does not exist. */
 export function useReceipt(receiptId: string): Resource<Synced<Receipt> | null> {
   return mapResource(useReceipts(), (receipts) => receipts.find(({ id }) => id === receiptId) ?? null);
-}
-
-/** The totals over all receipts; zero until they have loaded. */
-export function useRefundTotals(): RefundTotals {
-  return getRefundTotals(useReceipts().data?.flatMap((receipt) => receipt.lines) ?? []);
 }
 
 export type ReceiptInput = Omit<ReceiptBody, 'lines'> & { lines: ReceiptLineCreate[] };

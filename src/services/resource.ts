@@ -25,7 +25,6 @@ export type Resource<Data> = ResourceState<Data> & {
 };
 
 export type PagedResource<Data> = Resource<Data> & {
-  hasNextPage: boolean;
   isFetchingNextPage: boolean;
   hasNextPageError: boolean;
   /** Does nothing at the end of the list or while a request is in flight. */
@@ -99,7 +98,6 @@ export function usePagedResource<Data>(
   const resource = useResource(query, data, fetchData);
   return {
     ...resource,
-    hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     hasNextPageError: query.isFetchNextPageError,
     fetchNextPage() {

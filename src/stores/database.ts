@@ -1,5 +1,7 @@
 import type { SqlDatabase } from '@/platform/types';
 
+import { createSerialQueue } from './serialQueue';
+
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
 const MIGRATIONS = [
   `CREATE TABLE outbox_entries (
@@ -21,7 +23,14 @@ async function runTransaction(database: SqlDatabase, sql: string): Promise<void>
   }
 }
 
-export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+// The app and its background task share one connection, and can start at the same time.
+const runSerially = createSerialQueue();
+
+export function migrateDatabase(database: SqlDatabase): Promise<void> {
+  return runSerially(() => applyMigrations(database));
+}
+
+async function applyMigrations(database: SqlDatabase): Promise<void> {
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {

@@ -7,7 +7,7 @@ const MAX_ALERT_AGE_MS = 7 * 24 * 60 * 60 * 1000;
  * Records `alerts` as notified and returns those that were not recorded yet. The insert is atomic, so the
  * app and the background task never both get the same alert. Alerts past MAX_ALERT_AGE_MS are left out.
  */
-export async function claimUnnotifiedAlerts(database: SqlDatabase, alerts: Alert[]): Promise<Alert[]> {
+export async function insertUnnotifiedAlerts(database: SqlDatabase, alerts: Alert[]): Promise<Alert[]> {
   const cutoff = Date.now() - MAX_ALERT_AGE_MS;
   const recentAlerts = alerts.filter((alert) => Date.parse(alert.createdAt) >= cutoff);
   if (recentAlerts.length === 0) return [];

@@ -11,16 +11,24 @@ const longDateFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: 'UTC',
 });
 
+// Creating a format is slow, and lists need one for each row.
+const numericFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function createNumericFormat(timeZone?: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', { year: 'numeric', month: '2-digit', day: '2-digit', timeZone });
+}
+
+/** The device's time zone can change while the app runs, so its format is not cached. */
+function getNumericFormat(timeZone?: string): Intl.DateTimeFormat {
+  if (timeZone === undefined) return createNumericFormat();
+  const format = numericFormatsByTimeZone.get(timeZone) ?? createNumericFormat(timeZone);
+  numericFormatsByTimeZone.set(timeZone, format);
+  return format;
+}
+
 /** The date at `instant` in `timeZone`, or in the device's time zone when that is omitted. */
 export function getCalendarDate(instant: Date | number, timeZone?: string): CalendarDate {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    timeZone,
-  })
-    .format(instant)
-    .split('/');
+  const [month, day, year] = getNumericFormat(timeZone).format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 

@@ -15,10 +15,13 @@ import { network } from './network';
 import { createNotifications } from './notifications';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { deleteIfPresent, getTemporaryDirectory } from './temporaryFiles';
 import { textRecognizer } from './textRecognizer';
 import { uploader } from './uploader';
 
 export function createNativePlatform(): PlatformAdapters {
+  // The outbox and the receipt draft keep their own copies, so nothing refers to these files at launch.
+  deleteIfPresent(getTemporaryDirectory());
   const apiUrl = getApiUrl();
   const liveConnection = createLiveConnection(apiUrl);
   return {

@@ -134,3 +134,15 @@ describe('the notice that notifications are off', () => {
     await waitFor(() => expect(api.records.device.pushEnabled).toBe(true));
   });
 });
+
+test('opening a deal from a notification marks only its own alert as read', async () => {
+  const deal = buildDeal();
+  const alerts = [buildAlert({ refId: deal.id }), buildAlert()];
+
+  const { api } = await renderApp(
+    createTestPlatform({ records: { alerts, deals: [deal] } }),
+    `deal/${deal.id}`,
+  );
+
+  await waitFor(() => expect(api.records.alerts.map(({ read }) => read)).toEqual([true, false]));
+});

@@ -12,6 +12,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import type { StackScreenProps } from '@/navigation/routes';
+import { useMarkRecordAlertsRead } from '@/services/alerts';
 import { type DealDetails, useDeal } from '@/services/deals';
 import type { Synced } from '@/services/outbox';
 import { useWarehouse } from '@/services/warehouses';
@@ -34,6 +35,7 @@ export function DealDetailScreen({ navigation, route }: StackScreenProps<'DealDe
   const resource = useDeal(route.params.dealId);
   const publishedDeal = resource.data?.syncStatus === 'synced' ? resource.data : null;
   const warehouse = useWarehouse(resource.data?.warehouseId);
+  useMarkRecordAlertsRead(route.params.dealId);
 
   function renderFooter(deal: Synced<DealDetails>): ReactElement | null {
     const { currentDealId, entryId } = deal;
@@ -82,7 +84,7 @@ export function DealDetailScreen({ navigation, route }: StackScreenProps<'DealDe
   }
 
   return (
-    <Screen>
+    <Screen key={route.params.dealId}>
       <StackHeader
         title={t('title')}
         actions={

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useAgeFormat } from '@/components/useAgeFormat';
+import { formatWarehouseAddress } from '@/components/warehouseAddress';
 
 interface DealFactsProps {
   deal: Deal;
@@ -23,11 +24,7 @@ export function DealFacts({ deal, warehouse }: DealFactsProps): ReactElement {
       {warehouse && (
         <ListRow
           title={warehouse.name}
-          subtitle={t('warehouses:address', {
-            number: warehouse.number,
-            address: warehouse.street ?? warehouse.city,
-            region: warehouse.region,
-          })}
+          subtitle={formatWarehouseAddress(warehouse)}
           leading={<IconTile name="storefront-outline" />}
         />
       )}

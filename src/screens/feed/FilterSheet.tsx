@@ -8,6 +8,7 @@ import { zCategory, zDealSort } from '@/api/generated/zod.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { CurrencySign } from '@/components/CurrencySign';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
@@ -41,6 +42,27 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
 
   return (
     <Sheet title={t('filters.open')} onClose={onClose}>
+      <View style={styles.row}>
+        {(['minPrice', 'maxPrice'] as const).map((name) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <TextField
+                label={t(`filters.${name}`)}
+                placeholder={t('filters.any')}
+                inputMode="decimal"
+                leading={<CurrencySign />}
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error?.message}
+                containerStyle={styles.fill}
+              />
+            )}
+          />
+        ))}
+      </View>
       <FilterGroup label={t('filters.sortBy')}>
         {zDealSort.options.map((option) => (
           <Chip
@@ -76,26 +98,6 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
           />
         </View>
       </FilterGroup>
-      <View style={styles.row}>
-        {(['minPrice', 'maxPrice'] as const).map((name) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field, fieldState }) => (
-              <TextField
-                label={t(`filters.${name}`)}
-                placeholder={t('filters.any')}
-                inputMode="decimal"
-                value={field.value}
-                onChangeText={field.onChange}
-                error={fieldState.error?.message}
-                containerStyle={styles.fill}
-              />
-            )}
-          />
-        ))}
-      </View>
       <View style={styles.row}>
         <Button
           label={t('filters.reset')}

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Warehouse } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { NoWarehouses } from '@/components/NoWarehouses';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ResourceView } from '@/components/ResourceView';
 import { Screen } from '@/components/Screen';
@@ -52,17 +51,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
     if (!center) {
       return (
         <ScrollBody>
-          <EmptyState
-            icon="storefront-outline"
-            title={t('warehouses:none.title')}
-            message={t('warehouses:none.message')}
-          >
-            <Button
-              label={t('warehouses:none.action')}
-              isBusy={resource.isRefreshing}
-              onPress={resource.refetch}
-            />
-          </EmptyState>
+          <NoWarehouses resource={resource} />
         </ScrollBody>
       );
     }

@@ -8,6 +8,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { useHomeWarehouseChange } from '@/components/useHomeWarehouseChange';
 import { useSubscription } from '@/components/useSubscription';
+import { formatWarehouseAddress } from '@/components/warehouseAddress';
 import { usePosition } from '@/services/permissions';
 import { useHomeWarehouse } from '@/services/warehouses';
 import { spacing } from '@/theme';
@@ -22,7 +23,7 @@ interface WarehouseDetailsProps {
 /** The content of a pin's card and of a list row's sheet, under the warehouse's name. */
 export function WarehouseDetails({ warehouse, onOpenFeed }: WarehouseDetailsProps): ReactElement {
   const { t } = useTranslation(['map', 'common', 'warehouses']);
-  const { id, number, street, city, region, activeDealCount } = warehouse;
+  const { id, activeDealCount } = warehouse;
   const { position } = usePosition();
   const homeWarehouse = useHomeWarehouse();
   const changeHomeWarehouse = useHomeWarehouseChange();
@@ -37,7 +38,7 @@ export function WarehouseDetails({ warehouse, onOpenFeed }: WarehouseDetailsProp
   return (
     <View style={styles.details}>
       <AppText variant="caption" color="textSecondary">
-        {t('warehouses:address', { number, address: street ?? city, region })}
+        {formatWarehouseAddress(warehouse)}
       </AppText>
       <View style={styles.row}>
         <Badge

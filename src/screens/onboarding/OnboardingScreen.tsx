@@ -6,17 +6,17 @@ import { WarehouseStep } from './WarehouseStep';
 import { WelcomeStep } from './WelcomeStep';
 
 export function OnboardingScreen(): ReactElement {
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isChoosingWarehouse, setIsChoosingWarehouse] = useState(false);
   const { requestPermission } = usePermission('location');
 
   // The next step works with either answer.
   function continueWithLocation(): void {
-    void requestPermission().finally(() => setIsChoosing(true));
+    void requestPermission().finally(() => setIsChoosingWarehouse(true));
   }
 
-  return isChoosing ? (
-    <WarehouseStep />
+  return isChoosingWarehouse ? (
+    <WarehouseStep onBack={() => setIsChoosingWarehouse(false)} />
   ) : (
-    <WelcomeStep onUseLocation={continueWithLocation} onSearch={() => setIsChoosing(true)} />
+    <WelcomeStep onUseLocation={continueWithLocation} onSearch={() => setIsChoosingWarehouse(true)} />
   );
 }

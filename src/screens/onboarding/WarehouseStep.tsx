@@ -12,16 +12,18 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SwitchRow } from '@/components/SwitchRow';
 import { WarehouseFinder } from '@/components/WarehouseFinder';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { useSaveAction } from '@/components/useSaveAction';
 import { useDeviceActions } from '@/services/device';
 import { spacing } from '@/theme';
 
-export function WarehouseStep(): ReactElement {
+export function WarehouseStep({ onBack }: { onBack(): void }): ReactElement {
   const { t } = useTranslation(['onboarding', 'warehouses']);
   const { setHomeWarehouse, setSubscribed } = useDeviceActions();
   const runSave = useSaveAction();
   const offerNotifications = useNotificationPrompt();
   const [shouldSubscribe, setShouldSubscribe] = useState(false);
+  useAndroidBack(onBack);
 
   async function chooseWarehouse({ id }: Warehouse): Promise<void> {
     if (!(await runSave(setHomeWarehouse(id))) || !shouldSubscribe) return;

@@ -22,7 +22,7 @@ export function OutboxScreen({ navigation }: StackScreenProps<'Outbox'>): ReactE
   const rejectedEntries = entries.filter((entry) => entry.rejection !== null);
   const pendingEntries = entries.filter((entry) => entry.rejection === null);
 
-  async function sendNow(): Promise<void> {
+  async function sendEntries(): Promise<void> {
     setIsSending(true);
     await runSave(sendPendingEntries());
     setIsSending(false);
@@ -34,7 +34,12 @@ export function OutboxScreen({ navigation }: StackScreenProps<'Outbox'>): ReactE
       <ScrollBody
         footer={
           pendingEntries.length > 0 && (
-            <Button label={t('sendNow')} icon="cloud-upload-outline" isBusy={isSending} onPress={sendNow} />
+            <Button
+              label={t('sendNow')}
+              icon="cloud-upload-outline"
+              isBusy={isSending}
+              onPress={sendEntries}
+            />
           )
         }
       >

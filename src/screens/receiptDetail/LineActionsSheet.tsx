@@ -28,12 +28,12 @@ export function LineActionsSheet({ receiptId, line, onEdit, onClose }: LineActio
   const runSave = useSaveAction();
   const dealId = line.evidence?.dealId;
 
-  function claim(): void {
+  function claimLine(): void {
     onClose();
     void markAsClaimed([line]);
   }
 
-  function unclaim(): void {
+  function undoClaim(): void {
     onClose();
     void runSave(unclaimLine(receiptId, line.id), {
       message: t('line.unclaimed'),
@@ -58,14 +58,14 @@ export function LineActionsSheet({ receiptId, line, onEdit, onClose }: LineActio
           <ChoiceRow
             icon="checkmark-circle-outline"
             title={t('claim.confirm', { amount: formatMoney(line.refundAmount) })}
-            onPress={claim}
+            onPress={claimLine}
           />
         )}
         {line.claimedAmount !== null && (
           <ChoiceRow
             icon="arrow-undo-outline"
             title={t('line.unclaim', { amount: formatMoney(line.claimedAmount) })}
-            onPress={unclaim}
+            onPress={undoClaim}
           />
         )}
         <ChoiceRow icon="create-outline" title={t('line.edit')} onPress={onEdit} />

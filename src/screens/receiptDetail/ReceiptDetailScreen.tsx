@@ -13,6 +13,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { StackHeader } from '@/components/StackHeader';
 import { getReceiptName } from '@/components/receiptNames';
 import type { StackScreenProps } from '@/navigation/routes';
+import { useMarkRecordAlertsRead } from '@/services/alerts';
 import { useOutboxEntries, type Synced } from '@/services/outbox';
 import { useReceipt } from '@/services/receipts';
 import { useWarehouse } from '@/services/warehouses';
@@ -34,6 +35,7 @@ export function ReceiptDetailScreen({ navigation, route }: StackScreenProps<'Rec
   const isUnsent = creation !== undefined;
   // The review form corrects a rejected receipt. An edit made here would be queued behind it.
   const isCreationRejected = Boolean(creation?.rejection);
+  useMarkRecordAlertsRead(receiptId);
 
   function renderReceipt(receipt: Synced<Receipt>): ReactElement {
     const hasRefund = receipt.lines.some(({ status }) => status === 'dropped');
@@ -73,7 +75,7 @@ export function ReceiptDetailScreen({ navigation, route }: StackScreenProps<'Rec
   }
 
   return (
-    <Screen>
+    <Screen key={receiptId}>
       {resource.data ? (
         <StackHeader
           title={getReceiptName(warehouse, formatShortDate(resource.data.purchaseDate))}

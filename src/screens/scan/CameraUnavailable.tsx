@@ -27,7 +27,7 @@ export function CameraUnavailable({ cause, scanner, onResolve }: CameraUnavailab
       <ScrollBody>
         <ModeSwitch scanner={scanner} />
         {draftStatus !== 'none' && <DraftCard scanner={scanner} />}
-        {draftStatus !== 'waiting' && (
+        {draftStatus !== 'suspended' && (
           <EmptyState
             icon="camera-outline"
             tone={cause === 'undetermined' ? 'accent' : 'warning'}

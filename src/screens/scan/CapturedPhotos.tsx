@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Icon } from '@/components/Icon';
 import { PhotoView } from '@/components/PhotoView';
 import { Touchable } from '@/components/Touchable';
@@ -15,6 +16,7 @@ export function CapturedPhotos({ scanner }: { scanner: Scanner }): ReactElement 
   const { t } = useTranslation('scan');
   const styles = useStyles();
   const { photos, lineCount } = scanner.receipt;
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   return (
     <View style={styles.row}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.photos}>
@@ -22,7 +24,7 @@ export function CapturedPhotos({ scanner }: { scanner: Scanner }): ReactElement 
           <Touchable
             key={uri}
             aria-label={t('removePhoto', { number: index + 1 })}
-            onPress={() => scanner.removePhoto(index)}
+            onPress={() => setSelectedIndex(index)}
           >
             <PhotoView uri={uri} style={styles.photo}>
               <View style={styles.removeMark}>
@@ -39,6 +41,16 @@ export function CapturedPhotos({ scanner }: { scanner: Scanner }): ReactElement 
         onPress={scanner.openReceiptReview}
         style={styles.review}
       />
+      {selectedIndex !== null && (
+        <ConfirmSheet
+          title={t('photoRemoval.title')}
+          message={t('photoRemoval.message', { count: photos.length })}
+          confirmLabel={t('photoRemoval.confirm')}
+          isDestructive
+          onConfirm={() => scanner.removePhoto(selectedIndex)}
+          onClose={() => setSelectedIndex(null)}
+        />
+      )}
     </View>
   );
 }

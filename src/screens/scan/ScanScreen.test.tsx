@@ -161,11 +161,22 @@ describe('a receipt', () => {
     expect(await screen.findByText('3 items')).toBeOnTheScreen();
   });
 
+  it('keeps its photo when the removal is cancelled', async () => {
+    const platform = await openReceiptScanner();
+    await takePhoto(platform, TOP_PAGE);
+
+    await pressButton('Remove photo 1');
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+  });
+
   it('starts over when its only photo is removed', async () => {
     const platform = await openReceiptScanner();
     await takePhoto(platform, TOP_PAGE);
 
     await pressButton('Remove photo 1');
+    await pressButton('Yes, remove');
 
     expect(await screen.findByText('Frame the receipt')).toBeOnTheScreen();
   });

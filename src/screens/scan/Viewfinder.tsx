@@ -63,7 +63,7 @@ export function Viewfinder({ scanner, onError }: { scanner: Scanner; onError(): 
           onPress={() => navigation.navigate('TagGuide')}
         />
       </View>
-      {scanner.draftStatus === 'waiting' ? (
+      {scanner.draftStatus === 'suspended' ? (
         <ScrollView style={styles.draftBackdrop} contentContainerStyle={styles.draftContent}>
           <DraftCard scanner={scanner} />
         </ScrollView>

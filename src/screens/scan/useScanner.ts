@@ -17,8 +17,8 @@ const MAX_RECEIPT_PHOTO_COUNT = 10;
 export interface Scanner {
   mode: PhotoKind;
   receipt: ReceiptPhotos;
-  /** `waiting` blocks new photos until the shopper resumes or discards the draft, so that two receipts never merge. */
-  draftStatus: 'none' | 'waiting' | 'extending';
+  /** `suspended` blocks new photos until the shopper resumes or discards the draft, so that two receipts never merge. */
+  draftStatus: 'none' | 'suspended' | 'extending';
   isReading: boolean;
   /** Why the last photo cannot be used in this mode. */
   refusal: 'receiptAsTag' | 'refund' | null;
@@ -38,7 +38,9 @@ export function useScanner({ navigation, route }: TabScreenProps<'Scan'>): Scann
   const receipt = useReceiptPhotos();
   const { isRunning, runTask } = useExclusiveTask();
   const [refusal, setRefusal] = useState<Scanner['refusal']>(null);
-  const { mode = 'tag', isAddingPhoto = false } = route.params ?? {};
+  // A link can carry any text in these parameters.
+  const mode = route.params?.mode === 'receipt' ? 'receipt' : 'tag';
+  const isAddingPhoto = route.params?.isAddingPhoto === true;
   const maxPhotoCount = mode === 'tag' ? 1 : MAX_RECEIPT_PHOTO_COUNT - receipt.photos.length;
 
   function refusePhoto(reason: Scanner['refusal']): void {
@@ -84,7 +86,7 @@ export function useScanner({ navigation, route }: TabScreenProps<'Scan'>): Scann
   function getDraftStatus(): Scanner['draftStatus'] {
     if (mode === 'tag' || receipt.photos.length === 0) return 'none';
     if (isAddingPhoto) return 'extending';
-    return isRunning ? 'none' : 'waiting';
+    return isRunning ? 'none' : 'suspended';
   }
 
   return {

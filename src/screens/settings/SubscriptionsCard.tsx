@@ -1,31 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Warehouse } from '@/api/generated';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { useNotificationPrompt } from '@/components/NotificationPrompt';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { WarehousePickerSheet } from '@/components/WarehousePickerSheet';
-import { useSaveAction } from '@/components/useSaveAction';
-import { useSubscription } from '@/components/useSubscription';
-import { useDeviceActions, useDeviceSettings, useHomeWarehouseId } from '@/services/device';
+import { useSubscribeAction, useSubscription } from '@/components/useSubscription';
+import { useDeviceSettings, useHomeWarehouseId } from '@/services/device';
 
 import { useWarehouseLabels } from './useWarehouseLabels';
 
 export function SubscriptionsCard(): ReactElement {
-  const { t } = useTranslation(['settings', 'warehouses']);
+  const { t } = useTranslation('settings');
   const warehouseIds = useListedWarehouseIds();
-  const { setSubscribed } = useDeviceActions();
-  const runSave = useSaveAction();
-  const offerNotifications = useNotificationPrompt();
+  const subscribeToWarehouse = useSubscribeAction();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  async function subscribeToWarehouse({ id, name }: Warehouse): Promise<void> {
-    const message = t('warehouses:subscribed', { name });
-    if (await runSave(setSubscribed(id, true), { message })) offerNotifications();
-  }
 
   return (
     <>

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { CurrencySign } from '@/components/CurrencySign';
 import { Icon } from '@/components/Icon';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { createThemedStyles, spacing } from '@/theme';
@@ -28,11 +28,6 @@ export function PriceFields({ form }: { form: TagForm }): ReactElement {
   ) : (
     <Icon name="checkmark-circle" color="accent" />
   );
-  const currencySign = (
-    <AppText variant="bodyLarge" color="textSecondary" aria-hidden style={styles.currencySign}>
-      $
-    </AppText>
-  );
 
   return (
     <View style={styles.row}>
@@ -40,7 +35,7 @@ export function PriceFields({ form }: { form: TagForm }): ReactElement {
         form={form}
         name="price"
         inputMode="decimal"
-        leading={currencySign}
+        leading={<CurrencySign />}
         trailing={isClearance && clearanceMark}
         style={[styles.price, isClearance && styles.clearancePrice]}
         containerStyle={[styles.column, isWide && styles.wideColumn]}
@@ -50,7 +45,7 @@ export function PriceFields({ form }: { form: TagForm }): ReactElement {
         name="wasPrice"
         label={t(form.isWasPriceFromHistory ? 'wasFromHistory' : 'labels.wasPrice')}
         inputMode="decimal"
-        leading={form.values.wasPrice !== '' && currencySign}
+        leading={form.values.wasPrice !== '' && <CurrencySign />}
         containerStyle={styles.column}
       />
     </View>
@@ -76,7 +71,6 @@ export function TagTextField({ form, name, ...props }: TagTextFieldProps): React
       onChangeText={(text) => form.updateValues({ [name]: text })}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
-      enterKeyHint="done"
       // An incomplete value is not an error until the shopper leaves the field.
       hint={validationError}
       error={form.getServerError(name) ?? (isFocused ? undefined : validationError)}
@@ -90,7 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
   wideColumn: { flex: 1.3 },
-  currencySign: { marginRight: -6 },
   price: { fontWeight: '700' },
   clearancePrice: { color: colors.accent },
   badge: { marginLeft: -spacing.xs, marginRight: -spacing.xs },

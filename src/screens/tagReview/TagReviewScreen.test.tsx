@@ -132,6 +132,18 @@ describe('the warehouse', () => {
     expect(await waitForBodies(platform)).toMatchObject([{ warehouseId: kirkland.id }]);
   });
 
+  it('stays the chosen one for the next tag', async () => {
+    const platform = await scanTag({}, locateAt(buildWarehouse({ name: 'Kirkland', lat: 47.68 })));
+    await pressButton(/Your home warehouse/);
+    await pressButton(/Kirkland/);
+    await pressButton('Publish and scan another');
+
+    await takePhoto(platform, buildTagPage({ itemNumber: '654321' }));
+
+    await screen.findByDisplayValue('654321');
+    expect(getPublishButton()).toHaveAccessibleName('Publish to Kirkland');
+  });
+
   it('is named after publishing when it is not home', async () => {
     await scanTag({}, locateAt(buildWarehouse({ name: 'Kirkland', ...TEST_POSITION })));
 

@@ -9,6 +9,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { StackHeader } from '@/components/StackHeader';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import type { StackScreenProps } from '@/navigation/routes';
+import { useRecentWarehouse } from '@/services/recentWarehouse';
 
 import { PriceNotices } from './PriceNotices';
 import { TagActions, type TagDestination } from './TagActions';
@@ -32,9 +33,11 @@ function TagReview({ source }: { source: TagSource }): ReactElement {
   const navigation = useNavigation<StackScreenProps<'TagReview'>['navigation']>();
   const { rejection } = source;
   const form = useTagForm(source.values, rejection?.fieldErrors);
+  const { setRecentWarehouse } = useRecentWarehouse();
   const { discardSheet, allowLeaving } = useLeaveGuard(form.hasTypedText);
 
   function openDestination(destination: TagDestination): void {
+    setRecentWarehouse(form.values.warehouseId);
     allowLeaving();
     if (destination === 'camera') navigation.popTo('Tabs', { screen: 'Scan', params: { mode: 'tag' } });
     else if (destination === 'feed') navigation.popTo('Tabs', { screen: 'Feed' });

@@ -5,10 +5,8 @@ import type { Category } from '@/api/generated';
 import { zDealCreate } from '@/api/generated/zod.gen';
 import { createPriceSchema, createTextSchema } from '@/components/fieldSchemas';
 import { toReadableCase, type TagDraft } from '@/recognition';
-import type { DealBody } from '@/services/deals';
+import { MIN_POSTED_ITEM_NUMBER_LENGTH, type DealBody } from '@/services/deals';
 import { parseMoneyInput } from '@/utils/money';
-
-const MIN_ITEM_NUMBER_LENGTH = 4;
 
 export const TEXT_FIELD_NAMES = ['price', 'wasPrice', 'itemNumber', 'description'] as const;
 export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
@@ -30,7 +28,7 @@ export function getDraftValues({
   hasAsterisk,
 }: TagDraft): KnownTagValues {
   return {
-    itemNumber: itemNumber?.padStart(MIN_ITEM_NUMBER_LENGTH, '0'),
+    itemNumber: itemNumber?.padStart(MIN_POSTED_ITEM_NUMBER_LENGTH, '0'),
     description: description && toReadableCase(description),
     price,
     wasPrice,

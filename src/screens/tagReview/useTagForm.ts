@@ -6,6 +6,7 @@ import type { FieldErrors } from '@/api/errors';
 import { useItem } from '@/services/deals';
 import { useHomeWarehouseId } from '@/services/device';
 import { usePosition } from '@/services/permissions';
+import { useRecentWarehouse } from '@/services/recentWarehouse';
 import { sortByDistance, useWarehouses } from '@/services/warehouses';
 import { MAX_PRICE_CENTS, parseMoneyInput, type Cents } from '@/utils/money';
 
@@ -44,7 +45,7 @@ function useNearbyWarehouseId(): string | undefined {
 }
 
 /** Undefined while the lookup lags behind the arguments, so that one item's history never fills another's form. */
-function useItemHistory(
+function useHistoryValues(
   warehouseId: string,
   itemNumber: string,
   price: Cents | null,
@@ -65,21 +66,23 @@ export function useTagForm(knownValues: KnownTagValues, serverErrors: FieldError
   const [edits, setEdits] = useState<Partial<TagValues>>({});
   const homeWarehouseId = useHomeWarehouseId();
   const nearbyWarehouseId = useNearbyWarehouseId();
+  const { recentWarehouseId } = useRecentWarehouse();
 
-  const given = { ...knownValues, ...edits };
-  const warehouseId = given.warehouseId ?? nearbyWarehouseId ?? homeWarehouseId ?? '';
-  const typedPrice = parseMoneyInput(given.price ?? '');
+  const explicitValues = { ...knownValues, ...edits };
+  const warehouseId =
+    explicitValues.warehouseId ?? nearbyWarehouseId ?? recentWarehouseId ?? homeWarehouseId ?? '';
+  const typedPrice = parseMoneyInput(explicitValues.price ?? '');
   const price = typedPrice !== null && typedPrice <= MAX_PRICE_CENTS ? typedPrice : null;
-  const history = useItemHistory(warehouseId, given.itemNumber?.trim() ?? '', price);
+  const history = useHistoryValues(warehouseId, explicitValues.itemNumber?.trim() ?? '', price);
   const suggestedCategory = knownValues.category ?? history?.category ?? null;
   const values: TagValues = {
     warehouseId,
-    itemNumber: given.itemNumber ?? '',
-    price: given.price ?? '',
-    wasPrice: given.wasPrice ?? history?.wasPrice ?? '',
-    description: given.description ?? history?.description ?? '',
+    itemNumber: explicitValues.itemNumber ?? '',
+    price: explicitValues.price ?? '',
+    wasPrice: explicitValues.wasPrice ?? history?.wasPrice ?? '',
+    description: explicitValues.description ?? history?.description ?? '',
     category: edits.category ?? suggestedCategory,
-    hasAsterisk: given.hasAsterisk ?? false,
+    hasAsterisk: explicitValues.hasAsterisk ?? false,
   };
 
   return {
@@ -90,7 +93,7 @@ export function useTagForm(knownValues: KnownTagValues, serverErrors: FieldError
     price,
     nearbyWarehouseId,
     suggestedCategory,
-    isWasPriceFromHistory: values.wasPrice !== '' && values.wasPrice !== given.wasPrice,
+    isWasPriceFromHistory: values.wasPrice !== '' && values.wasPrice !== explicitValues.wasPrice,
     updateValues: (changes) => setEdits((current) => ({ ...current, ...changes })),
     getServerError: (name) => (name in edits ? undefined : serverErrors[name]?.[0]),
   };

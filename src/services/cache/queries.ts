@@ -1,5 +1,6 @@
-/* eslint-disable @typescript-eslint/explicit-module-boundary-types -- queryOptions() infers the tagged key and data types. */
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { validate as isUuid } from 'uuid';
+/* eslint-disable @typescript-eslint/explicit-module-boundary-types -- queryOptions() infers the tagged key and data types. */
 
 import type { Api } from '@/api/client';
 import { toApiError } from '@/api/errors';
@@ -61,6 +62,8 @@ export function getDealQuery({ client }: Api, dealId: string) {
   return queryOptions({
     queryKey: ['deal', dealId],
     queryFn: async ({ signal }): Promise<DealDetails | null> => {
+      // A truncated link has no valid id.
+      if (!isUuid(dealId)) return null;
       try {
         return (await sdk.getDeal({ client, signal, path: { id: dealId } })).data;
       } catch (error) {

@@ -47,6 +47,7 @@ async function loadStores(platform: PlatformAdapters, storage: KeyValueStorage):
   return {
     connection: createStore(() => ({ isOffline: !isOnline })),
     feedFilters: createStore(() => DEFAULT_FEED_FILTERS),
+    lastScan: createStore(() => null),
     offlineMedia: createStore(() => ({ fileNames })),
     preferences,
     receiptDraft,

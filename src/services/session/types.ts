@@ -14,6 +14,7 @@ export interface SessionStores {
   /** `isOffline` is true without a network, and from a request that got no answer until one that does. */
   connection: StoreApi<{ isOffline: boolean }>;
   feedFilters: StoreApi<FeedFilters>;
+  lastScan: StoreApi<{ warehouseId: string; homeWarehouseId: string | null; savedAt: number } | null>;
   offlineMedia: StoreApi<{ fileNames: string[] }>;
   preferences: StoreApi<Preferences>;
   receiptDraft: StoreApi<StoredReceiptDraft>;

@@ -1,7 +1,7 @@
 import type { Alert } from '@/api/generated';
 import { i18next } from '@/i18n';
 import type { LocalNotification } from '@/platform/types';
-import { claimUnnotifiedAlerts } from '@/stores/notifiedAlerts';
+import { insertUnnotifiedAlerts } from '@/stores/notifiedAlerts';
 
 import { getAlertsQuery, getDeviceQuery } from '../cache/queries';
 import { getInboxAlerts, overlayInbox } from '../overlays/alerts';
@@ -40,8 +40,8 @@ export async function notifyNewAlerts({
   const inbox = overlayInbox({ ...cachedInbox, pages: cachedInbox.pages.slice(0, 1) }, entries);
   const alerts = getInboxAlerts(inbox);
 
-  // Suppressed alerts are claimed too, so that turning notifications on does not replay them.
-  const newAlerts = await claimUnnotifiedAlerts(
+  // Suppressed alerts are recorded too, so that turning notifications on does not replay them.
+  const newAlerts = await insertUnnotifiedAlerts(
     database,
     alerts.filter((alert) => !alert.read),
   );

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { buildAlert, buildShoppingItem, WAREHOUSE_ID } from '../../../dev/testing/builders';
 import { createTestPlatform, TEST_DEVICE_ID } from '../../../dev/testing/createTestPlatform';
 import { openSession } from '../../../dev/testing/renderService';
@@ -115,4 +117,16 @@ test('no request is made after sync stops', async () => {
   await jest.advanceTimersByTimeAsync(10 * RETRY_INTERVAL_MS);
 
   expect(api.getRequests()).toHaveLength(requestCount);
+});
+
+test('an alert received in the background is shown without waiting for a timer', async () => {
+  const { platform } = await startSync({ permissions: { notifications: 'granted' } });
+  const originalState = AppState.currentState;
+  AppState.currentState = 'background';
+
+  platform.pushAlert(buildAlert());
+  await jest.advanceTimersByTimeAsync(0);
+  AppState.currentState = originalState;
+
+  expect(platform.notifications.showNotification).toHaveBeenCalledTimes(1);
 });

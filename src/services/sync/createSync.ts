@@ -72,12 +72,15 @@ function observeRecords({ session, signal, startTask }: SyncRun): Unsubscribe[] 
 function receiveAlerts({ session, startTask }: SyncRun): Unsubscribe[] {
   const { api, queryClient, platform } = session;
   const alertsQuery = getAlertsQuery(api);
-  const burstTimer = createBatchTimer(ALERT_BURST_WINDOW_MS, () => {
-    startTask('Showing a notification', () => notifyNewAlerts(session));
-  });
+  const showNotification = (): void => startTask('Showing a notification', () => notifyNewAlerts(session));
+  const burstTimer = createBatchTimer(ALERT_BURST_WINDOW_MS, showNotification);
   return [
     burstTimer.cancel,
-    new InfiniteQueryObserver(queryClient, alertsQuery).subscribe(burstTimer.schedule),
+    new InfiniteQueryObserver(queryClient, alertsQuery).subscribe(() => {
+      // Android stops timers in the background, while the socket still delivers alerts.
+      if (AppState.currentState === 'background') showNotification();
+      else burstTimer.schedule();
+    }),
     platform.pushGateway.onReceive((payload) => {
       const alert = zAlert.safeParse(payload).data;
       // An invalid payload still signals that the server has a new alert.
@@ -124,7 +127,7 @@ function recoverFromOutages({ session, signal, startTask }: SyncRun): Unsubscrib
   // The list of all warehouses is large and changes slowly.
   const mayBeOutdated = (query: Query): boolean => query.queryKey[0] !== 'warehouses' || query.isStale();
 
-  function catchUp(predicate = mayBeOutdated): void {
+  function syncWithServer(predicate = mayBeOutdated): void {
     void outbox.flush({ ignoreBackoff: true });
     void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
   }
@@ -135,7 +138,7 @@ function recoverFromOutages({ session, signal, startTask }: SyncRun): Unsubscrib
       await cachePersistence.restore();
       await outbox.reloadEntries();
     }
-    catchUp();
+    syncWithServer();
   }
 
   // The system can miss a reconnect, and says nothing when the server comes back.
@@ -143,7 +146,7 @@ function recoverFromOutages({ session, signal, startTask }: SyncRun): Unsubscrib
     if (!stores.connection.getState().isOffline) return void outbox.flush();
     // A failed probe leaves `isOffline` set, so the next interval probes again.
     getHealth({ client: api.client, signal, timeout: RETRY_INTERVAL_MS }).then(
-      () => catchUp(),
+      () => syncWithServer(),
       () => undefined,
     );
   }, RETRY_INTERVAL_MS);
@@ -156,14 +159,14 @@ function recoverFromOutages({ session, signal, startTask }: SyncRun): Unsubscrib
     () => clearInterval(retryTimer),
     () => appStateSubscription.remove(),
     platform.network.onChange((isOnline) => {
-      if (isOnline) catchUp();
+      if (isOnline) syncWithServer();
       else stores.connection.setState({ isOffline: true });
     }),
     // Events sent while the socket was down are not replayed.
-    platform.liveConnection.onConnect(() => catchUp()),
+    platform.liveConnection.onConnect(() => syncWithServer()),
     stores.connection.subscribe(({ isOffline }, previousState) => {
       // Refetching successful queries too would loop while one route is unreachable and another is not.
-      if (previousState.isOffline && !isOffline) catchUp((query) => query.state.status === 'error');
+      if (previousState.isOffline && !isOffline) syncWithServer((query) => query.state.status === 'error');
     }),
   ];
 }

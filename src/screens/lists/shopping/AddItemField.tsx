@@ -33,7 +33,6 @@ export function AddItemField(): ReactElement {
       value={text}
       onChangeText={setText}
       maxLength={MAX_TITLE_LENGTH}
-      enterKeyHint="done"
       // The keyboard stays open for the next item, and closes on a blank one.
       submitBehavior={title === undefined ? 'blurAndSubmit' : 'submit'}
       onSubmitEditing={addItem}

@@ -58,7 +58,6 @@ export function EditItemSheet({ item, onDelete, onClose }: EditItemSheetProps): 
         onChangeText={field.onChange}
         error={getError()}
         maxLength={MAX_TITLE_LENGTH}
-        enterKeyHint="done"
         onSubmitEditing={() => saveItem()}
       />
       <Button label={t('common:save')} onPress={() => saveItem()} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { zWatchKind } from '@/api/generated/zod.gen';
 import { AppText } from '@/components/AppText';
+import { CurrencySign } from '@/components/CurrencySign';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { spacing } from '@/theme';
@@ -28,11 +29,7 @@ export function WatchFields({ form }: { form: WatchForm }): ReactElement {
         <TextField
           {...getFieldProps('lastPrice')}
           inputMode="decimal"
-          leading={
-            <AppText variant="bodyLarge" color="textSecondary" aria-hidden>
-              $
-            </AppText>
-          }
+          leading={<CurrencySign />}
           containerStyle={styles.column}
         />
       </View>

@@ -34,15 +34,15 @@ export function useWatchForm(rejectedWatch?: RejectedWatch): WatchForm {
     ({ status, syncStatus }) => status !== 'expired' && syncStatus !== 'rejected',
   );
 
-  const entered = { ...rejectedWatch?.body, ...edits };
-  const { warehouseId = homeWarehouseId ?? '', itemNumber = '', kind = 'markdown' } = entered;
+  const explicitValues = { ...rejectedWatch?.body, ...edits };
+  const { warehouseId = homeWarehouseId ?? '', itemNumber = '', kind = 'markdown' } = explicitValues;
   const history = useItemHistory(warehouseId, parseItemNumberInput(itemNumber));
   const values = {
     warehouseId,
     itemNumber,
     kind,
-    description: entered.description ?? history.item?.description ?? '',
-    lastPrice: entered.lastPrice ?? history.item?.lastPrice ?? '',
+    description: explicitValues.description ?? history.item?.description ?? '',
+    lastPrice: explicitValues.lastPrice ?? history.item?.lastPrice ?? '',
   };
   const result = createWatchSchema(t, activeWatches).safeParse(values);
 
