@@ -48,11 +48,29 @@ def test_item_shows_that_its_deal_sold_out(client):
     assert add_item(client, dealId=str(deal.id)).json["deal"]["status"] == "sold_out"
 
 
-def test_superseded_deal_counts_as_sold_out(client, warehouse):
+def test_item_follows_a_further_markdown(client, warehouse):
     deal = DealFactory(warehouse=warehouse, item_number="555", confirmed_days_ago=2)
-    DealFactory(warehouse=warehouse, item_number="555", price="9.97")
+    add_item(client, dealId=str(deal.id))
+
+    markdown = DealFactory(warehouse=warehouse, item_number="555", price="9.97")
+
+    (item,) = client.get("/shopping").json["items"]
+    assert item["dealId"] == str(markdown.id)
+    assert (item["deal"]["price"], item["deal"]["status"]) == ("9.97", "active")
+
+
+def test_item_is_sold_out_when_its_further_markdown_is(client, warehouse):
+    deal = DealFactory(warehouse=warehouse, item_number="555", confirmed_days_ago=2)
+    DealFactory(warehouse=warehouse, item_number="555", price="9.97", status=DealStatus.SOLD_OUT)
 
     assert add_item(client, dealId=str(deal.id)).json["deal"]["status"] == "sold_out"
+
+
+def test_item_ignores_a_deal_at_another_warehouse(client):
+    deal = DealFactory(item_number="555", status=DealStatus.SOLD_OUT)
+    DealFactory(item_number="555")
+
+    assert add_item(client, dealId=str(deal.id)).json["dealId"] == str(deal.id)
 
 
 def test_item_outlives_its_hidden_deal(client):

@@ -1,7 +1,8 @@
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, case, insert, select
+from sqlalchemy import bindparam, case, func, insert, select
+from sqlalchemy.orm import aliased
 
 from tagdrop.modules.deals.models import Deal, DealStatus
 from tagdrop.modules.deals.queries import build_shelf_status, has_status
@@ -11,11 +12,23 @@ from tagdrop.modules.devices.service import lock_device
 from tagdrop.modules.media.storage import THUMBNAIL_SUFFIX, build_url_expression
 from tagdrop.modules.shopping.models import ShoppingItem
 from tagdrop.modules.shopping.schemas import ShoppingDealSchema, ShoppingItemSchema
-from tagdrop.shared.database import Row, execute, fetch_row, fetch_rows
+from tagdrop.shared.database import Row, build_literal, execute, fetch_row, fetch_rows
 from tagdrop.shared.errors import NotFoundError, RecordLimitError
 from tagdrop.shared.limits import MAX_SHOPPING_ITEMS_PER_DEVICE
 from tagdrop.shared.serialization import build_json_object, select_fields
 
+ADDED_DEAL = aliased(Deal, name="added_deal")
+LISTED_DEAL = aliased(Deal, name="listed_deal")
+LISTED_DEAL_ID = (
+    select(LISTED_DEAL.id)
+    .where(
+        LISTED_DEAL.warehouse_id == ADDED_DEAL.warehouse_id,
+        LISTED_DEAL.item_number == ADDED_DEAL.item_number,
+        LISTED_DEAL.is_listed,
+    )
+    .limit(build_literal(1))
+    .scalar_subquery()
+)
 DEAL_OBJECT = build_json_object(
     select_fields(
         ShoppingDealSchema,
@@ -29,10 +42,13 @@ SELECT_ITEMS = (
         *select_fields(
             ShoppingItemSchema,
             ShoppingItem,
+            deal_id=Deal.id,
             deal=case((~has_status(DealStatus.HIDDEN), DEAL_OBJECT)),
         )
     )
-    .outerjoin_from(ShoppingItem, Deal)
+    .outerjoin_from(ShoppingItem, ADDED_DEAL, ADDED_DEAL.id == ShoppingItem.deal_id)
+    # An item that was marked down again is still on the shelf, so the row follows its listed deal.
+    .outerjoin(Deal, Deal.id == func.coalesce(LISTED_DEAL_ID, ADDED_DEAL.id))
     .where(ShoppingItem.device_id == bindparam("device_id"))
     .order_by(ShoppingItem.added_at, ShoppingItem.id)
 )
