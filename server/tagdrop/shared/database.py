@@ -96,7 +96,11 @@ def init_database(app: Flask) -> None:
         READ_BIND_KEY: {
             **engine_options,
             "url": app.config["DATABASE_URL"],
-            "connect_args": build_connect_arguments(READ_SESSION_SETTINGS),
+            "connect_args": {
+                **build_connect_arguments(READ_SESSION_SETTINGS),
+                # Reads are a fixed set of statements, so each is prepared at its first use.
+                "prepare_threshold": 0,
+            },
             "isolation_level": "AUTOCOMMIT",
             "pool_reset_on_return": None,
         }
