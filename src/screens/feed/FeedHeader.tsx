@@ -15,7 +15,8 @@ export function FeedHeader({ warehouseId }: { warehouseId: string }): ReactEleme
   const { t } = useTranslation(['feed', 'common']);
   const warehouse = useWarehouse(warehouseId);
   const changeHomeWarehouse = useHomeWarehouseChange();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_SCREEN_WIDTH;
   const [openSheet, setOpenSheet] = useState<'switcher' | 'picker' | null>(null);
   const name = warehouse?.name ?? t('title');
 

@@ -53,7 +53,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
                 label={t(`filters.${name}`)}
                 placeholder={t('filters.any')}
                 inputMode="decimal"
-                leading={<CurrencySign />}
+                leading={field.value !== '' && <CurrencySign />}
                 value={field.value}
                 onChangeText={field.onChange}
                 error={fieldState.error?.message}

@@ -29,7 +29,8 @@ interface WelcomeStepProps {
 export function WelcomeStep({ onUseLocation, onSearch }: WelcomeStepProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_ARTWORK_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_ARTWORK_SCREEN_HEIGHT;
   return (
     <Screen>
       <View style={[styles.brand, { paddingTop: insets.top + spacing.md }]}>
