@@ -39,6 +39,8 @@ export function PhotoView({
         <Icon name="pricetag-outline" size={28} color="textSecondary" />
       ) : (
         <Image
+          // An image that has started to load a source no longer returns to its placeholder.
+          key={String(isMissing)}
           source={isMissing ? undefined : { uri, headers }}
           recyclingKey={uri}
           placeholder={blurHash ? { blurhash: blurHash } : undefined}

@@ -13,6 +13,7 @@ import { createSerialQueue } from '@/stores/serialQueue';
 /** Raise this when the shape of a cached response changes. Caches of another version are discarded. */
 const CACHE_VERSION = '1';
 const MAX_PAGE_COUNT = 5;
+const FILE_SCOPE = 'feed';
 
 /**
  * How many queries are kept, most recently updated first, by the first element of the query key. Each of
@@ -84,11 +85,13 @@ export function startCachePersistence(
     setItem: (key, value) => files.writeText(key, value),
     removeItem: (key) => files.deleteFile(key),
   };
-  const runSerially = createSerialQueue();
+  // Separate queues, so that the feed's file does not wait for the large write of all warehouses.
+  const runFileWrite = createSerialQueue();
+  const runDatabaseWrite = createSerialQueue();
   const unsavedScopes = new Set<string>();
 
   function getOptions(scope: string): { queryClient: QueryClient; persister: Persister; buster: string } {
-    const persister = createPersister(scope === 'feed' ? fileStorage : keyValueStorage, scope);
+    const persister = createPersister(scope === FILE_SCOPE ? fileStorage : keyValueStorage, scope);
     return { queryClient, persister, buster: CACHE_VERSION };
   }
 
@@ -107,12 +110,15 @@ export function startCachePersistence(
     const scope = String(event.query.queryKey[0]);
     if (!(scope in MAX_QUERY_COUNTS) || unsavedScopes.has(scope)) return;
     unsavedScopes.add(scope);
-    runSerially(() => saveScope(scope)).catch((error: unknown) => {
+    const runWrite = scope === FILE_SCOPE ? runFileWrite : runDatabaseWrite;
+    runWrite(() => saveScope(scope)).catch((error: unknown) => {
       console.warn(`The ${scope} cache could not be saved.`, error);
     });
   });
 
-  const waitUntilSaved = (): Promise<void> => runSerially(() => Promise.resolve());
+  async function waitUntilSaved(): Promise<void> {
+    await Promise.all([runFileWrite, runDatabaseWrite].map((runWrite) => runWrite(() => Promise.resolve())));
+  }
 
   return {
     async restore() {
