@@ -54,6 +54,9 @@ test('a cold start offline shows the cached feed under a banner', async ({
   await contributor.postDeal(warehouse, { description: 'Oak chair' });
   await app.open({ home: warehouse });
   await expect(page.getByText('Oak chair')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(async () => Boolean(await caches.match('/files/cache-feed.json'))))
+    .toBe(true);
   await app.network.goOffline();
 
   await app.restart();

@@ -63,10 +63,17 @@ async function expectSinglePost(page: Page, server: ServerClient, warehouse: War
   expect(
     await server.runSql('SELECT id FROM price_observations WHERE warehouse_id = $1', [warehouse.id]),
   ).toHaveLength(1);
+  const selectPhotos =
+    'SELECT photos.id FROM photos JOIN deals ON deals.posted_by = photos.device_id WHERE warehouse_id = $1';
+  expect(await server.runSql(selectPhotos, [warehouse.id])).toHaveLength(1);
+  const selectAlerts =
+    'SELECT alerts.id FROM alerts JOIN deals ON deals.id = alerts.ref_id WHERE deals.warehouse_id = $1';
+  await expect.poll(() => server.runSql(selectAlerts, [warehouse.id])).toHaveLength(1);
 }
 
-test.describe('exactly one deal is published', () => {
-  test.beforeEach(async ({ app, page, warehouse }) => {
+test.describe('exactly one deal, photo and subscriber alert exist', () => {
+  test.beforeEach(async ({ app, page, warehouse, contributor }) => {
+    await contributor.updateDevice({ subscribedWarehouseIds: [warehouse.id] });
     await app.open({ home: warehouse });
     await expect(page.getByText(/No deals posted here yet/)).toBeVisible();
   });

@@ -63,3 +63,15 @@ test('already saved, with the longest values', async ({ app, page, server, wareh
   await expect(page.getByText('You already saved this receipt')).toBeVisible();
   await captureScreen(page, 'receipt-review-duplicate');
 });
+
+test('rejected receipt', async ({ app, page, warehouse }) => {
+  await app.open({ home: warehouse });
+  await app.network.rejectRequests('POST /receipts', {
+    errors: { 'lines.1.description': ["This contains a character that can't be saved."] },
+  });
+  await scanReceipt(page);
+  await pressButton(page, 'Save and track prices');
+  await pressButton(page, 'Edit');
+  await expect(page.getByRole('heading', { name: 'Check the receipt' })).toBeVisible();
+  await captureScreen(page, 'receipt-review-rejected');
+});
