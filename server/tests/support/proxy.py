@@ -3,7 +3,7 @@
 import socket
 from contextlib import suppress
 from threading import Event, Thread
-from urllib.parse import urlsplit
+from urllib.parse import parse_qs, urlencode, urlsplit
 
 
 class OutageProxy:
@@ -11,11 +11,16 @@ class OutageProxy:
 
     def __init__(self, target_url, default_port):
         target = urlsplit(target_url)
-        self.target_address = (target.hostname or "localhost", target.port or default_port)
+        options = parse_qs(target.query)
+        # A PostgreSQL URL names its Unix socket's directory in the `host` option.
+        (self.target_host,) = options.pop("host", [target.hostname or "localhost"])
+        (self.target_port,) = options.pop("port", [target.port or default_port])
         self.listener = socket.create_server(("127.0.0.1", 0))
         credentials, separator, _ = target.netloc.rpartition("@")
         address = f"127.0.0.1:{self.listener.getsockname()[1]}"
-        self.url = target._replace(netloc=f"{credentials}{separator}{address}").geturl()
+        self.url = target._replace(
+            netloc=f"{credentials}{separator}{address}", query=urlencode(options, doseq=True)
+        ).geturl()
         self.sockets = set()
         self.is_dropping = False
         self.is_flowing = Event()
@@ -51,11 +56,19 @@ class OutageProxy:
                 if self.is_dropping:
                     client.close()
                     continue
-                server = socket.create_connection(self.target_address)
+                server = self.connect_to_target()
                 self.sockets.update((client, server))
                 for source, destination in ((client, server), (server, client)):
-                    source.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+                    if source.family != socket.AF_UNIX:
+                        source.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
                     Thread(target=self.forward, args=(source, destination), daemon=True).start()
+
+    def connect_to_target(self):
+        if not self.target_host.startswith("/"):
+            return socket.create_connection((self.target_host, self.target_port))
+        connection = socket.socket(socket.AF_UNIX)
+        connection.connect(f"{self.target_host}/.s.PGSQL.{self.target_port}")
+        return connection
 
     def forward(self, source, destination):
         with suppress(OSError):
