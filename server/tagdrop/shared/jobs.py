@@ -55,6 +55,9 @@ def init_celery(app: Flask) -> None:
             "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
             # Together with task_publish_retry, this bounds a publication's wait when Redis hangs.
             "max_retries": 0,
+            # An acknowledgement that is pending when Redis disconnects crashes the worker. None is
+            # needed, because the next scheduled run does the work of a lost message.
+            "ack_emulation": False,
         },
         task_publish_retry=False,
         broker_connection_retry_on_startup=True,

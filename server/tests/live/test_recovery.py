@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from tagdrop.shared.database import db
+from tagdrop.shared.jobs import PROCESS_OBSERVATIONS_TASK
 from tests.support.api_server import run_api_server
 from tests.support.database import run_sql
 from tests.support.proxy import OutageProxy
@@ -36,6 +37,10 @@ def is_waiting_for_lock():
         "SELECT 1 FROM pg_stat_activity"
         " WHERE datname = current_database() AND wait_event_type = 'Lock'"
     )
+
+
+def list_alerted_ids(device):
+    return [alert["refId"] for alert in device.send("GET", "/alerts").json()["items"]]
 
 
 def assert_alerted_once(device, socket, *deals):
@@ -73,6 +78,28 @@ def test_post_made_while_redis_is_down_reaches_the_open_socket(
         redis_proxy.restore()
 
         assert_alerted_once(device, socket, first_deal, second_deal)
+
+
+def test_busy_worker_continues_after_redis_disconnects(
+    app, settings, redis_proxy, warehouse, connect_subscriber, publish_deal
+):
+    device, _ = connect_subscriber(warehouse)
+
+    def publish_and_wait_for_alert(item_number):
+        deal = publish_deal(warehouse, itemNumber=item_number)
+        wait_until(lambda: deal["id"] in list_alerted_ids(device))
+
+    with run_worker(settings, has_scheduler=True):
+        for item_number in ("1111", "2222", "3333", "4444"):
+            publish_and_wait_for_alert(item_number)
+            for _ in range(50):
+                app.extensions["celery"].send_task(PROCESS_OBSERVATIONS_TASK, ignore_result=True)
+            redis_proxy.drop()
+            redis_proxy.restore()
+
+        publish_and_wait_for_alert("5555")
+
+    assert len(list_alerted_ids(device)) == 5
 
 
 def test_worker_continues_after_a_database_restart(
