@@ -44,7 +44,7 @@ export function DeviceSwitch(): ReactElement {
         sessionStorage.setItem(NEXT_DEVICE_KEY, event.target.value);
         location.assign('/');
       }}
-      style={{ ...PANEL_STYLE, top: 0, left: '50%', translate: '-50%', width: 52, fontSize: 11 }}
+      style={{ ...PANEL_STYLE, top: 0, left: 0, width: 52, fontSize: 11 }}
     >
       <option value="" hidden>
         Dev
