@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { getDateDaysAgo } from './builders';
 import type { TestPlatform } from './createTestPlatform';
+import { pressButton } from './pressButton';
 import { createPage, createReceiptPage, formatReceiptRow, type TextPlacement } from './recognizedPages';
 
 /** An empty string leaves that text off the tag. */
@@ -54,10 +55,6 @@ export function buildReceiptPage({
   );
   if (daysAgo !== null) rows.push(`${getDateDaysAgo(daysAgo).replaceAll('-', '/')} 12:29`);
   return createReceiptPage(rows);
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function replaceText(label: string, text: string): Promise<void> {

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAlert, buildDeal, buildReceipt, buildWatch } from '../../../dev/testing/builders';
 import { createTestPlatform, type TestPlatformOptions } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderInbox(
@@ -11,10 +12,6 @@ async function renderInbox(
   const platform = await renderApp(createTestPlatform({ records, permissions }), 'alerts');
   await screen.findByText(/unread|All caught up|No alerts yet/);
   return platform;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('only an unread alert is marked', async () => {

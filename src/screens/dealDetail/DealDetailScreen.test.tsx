@@ -10,6 +10,7 @@ import {
   buildWatch,
 } from '../../../dev/testing/builders';
 import { createTestPlatform, TEST_PHOTO } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { renderService } from '../../../dev/testing/renderService';
 
@@ -41,10 +42,6 @@ async function renderUnsentDeal(fault) {
   const dealId = await result.current.publishDeal(buildDealBody(), TEST_PHOTO.uri);
   await closeApp();
   return renderApp(platform, `deal/${dealId}`);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('content', () => {

@@ -3,6 +3,7 @@ import Supercluster from 'supercluster';
 
 import { buildWarehouse } from '../../../dev/testing/builders';
 import { createTestPlatform, TEST_POSITION } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 import { createClusterIndex, getExpansionRegion, getVisiblePins } from './clusters';
@@ -23,10 +24,6 @@ function createPlatform({ warehouses = [portland, seattle, bellevue], permission
 
 function renderMap(options) {
   return renderApp(createPlatform(options), 'map');
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function changeRegion(region) {

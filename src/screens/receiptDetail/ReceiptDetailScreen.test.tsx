@@ -10,8 +10,9 @@ import {
   getDateDaysAgo,
 } from '../../../dev/testing/builders';
 import { createTestPlatform } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { buildReceiptPage, pressButton, replaceText, takePhoto } from '../../../dev/testing/scanning';
+import { buildReceiptPage, replaceText, takePhoto } from '../../../dev/testing/scanning';
 
 const LINE_ROUTE = 'PATCH /receipts/:id/lines/:lineId';
 const CLAIM = { status: 'claimed', refundAmount: null, claimedPrice: '16.97', claimedAmount: '3.03' };

@@ -4,14 +4,9 @@ import { formatLongDate } from '@/utils/dates';
 
 import { buildReceipt, buildReceiptLine, getDateDaysAgo, WAREHOUSE_ID } from '../../../dev/testing/builders';
 import { createTestPlatform, type TestPlatform } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import {
-  buildReceiptPage,
-  pressButton,
-  RECEIPT_ITEMS,
-  replaceText,
-  takePhoto,
-} from '../../../dev/testing/scanning';
+import { buildReceiptPage, RECEIPT_ITEMS, replaceText, takePhoto } from '../../../dev/testing/scanning';
 
 const SAVE_LABEL = 'Save and track prices';
 const UNREAD_NUMBER_ITEMS = [...RECEIPT_ITEMS.slice(0, 2), ['', 'GREEK YOGURT', '6.79']];

@@ -11,8 +11,8 @@ import {
   getDateDaysAgo,
 } from '../../../dev/testing/builders';
 import { createTestPlatform } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/scanning';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

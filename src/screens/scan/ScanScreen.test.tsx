@@ -1,14 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestPlatform } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import {
-  buildReceiptPage,
-  buildTagPage,
-  pressButton,
-  RECEIPT_ITEMS,
-  takePhoto,
-} from '../../../dev/testing/scanning';
+import { buildReceiptPage, buildTagPage, RECEIPT_ITEMS, takePhoto } from '../../../dev/testing/scanning';
 
 const openScanner = (options?) => renderApp(createTestPlatform(options), 'scan');
 const openReceiptScanner = () => renderApp(createTestPlatform(), 'scan?mode=receipt');

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor, within } from '@testing-library/react-
 
 import { buildDeal, buildWarehouse } from '../../../dev/testing/builders';
 import { createTestPlatform, TEST_POSITION } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const bellevue = buildWarehouse({ name: 'Bellevue', lat: 47.62, lng: -122.17 });
@@ -18,10 +19,6 @@ function renderSearch(permissions = {}) {
 
 function typeQuery(text, options) {
   return userEvent.type(screen.getByLabelText('Search deals'), text, options);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function addRecentSearch(text) {

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildWarehouse } from '../../../dev/testing/builders';
 import { createTestPlatform, type TestPlatformOptions } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { version: '2.3.4' } } }));
@@ -18,10 +19,6 @@ async function renderSettings({
   await renderApp(platform, 'settings');
   await screen.findByRole('switch', { name: /Seattle/ });
   return platform;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pressSwitch(name) {

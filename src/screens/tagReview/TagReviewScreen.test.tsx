@@ -13,8 +13,9 @@ import {
   TEST_POSITION,
   type TestPlatform,
 } from '../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { buildTagPage, pressButton, replaceText, takePhoto } from '../../../dev/testing/scanning';
+import { buildTagPage, replaceText, takePhoto } from '../../../dev/testing/scanning';
 
 const SKILLET_HISTORY = {
   itemNumber: '123456',

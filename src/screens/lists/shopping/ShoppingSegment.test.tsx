@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { buildDeal, buildShoppingItem, buildWarehouse, WAREHOUSE_ID } from '../../../../dev/testing/builders';
 import { createTestPlatform } from '../../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 import { ShoppingRow } from './ShoppingRow';
@@ -28,10 +29,6 @@ async function renderList(items = [vacuum, skillet, coffee]) {
   const platform = await renderApp(createPlatform(items), 'lists/shopping');
   await screen.findByText(items[0]?.title ?? 'Your list is empty');
   return platform;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findRow(title) {

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildDeal, buildWarehouse, buildWatch, WAREHOUSE_ID } from '../../../../dev/testing/builders';
 import { createTestPlatform, type TestPlatformOptions } from '../../../../dev/testing/createTestPlatform';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 const KETTLE = {
@@ -17,10 +18,6 @@ async function renderWatches(records: TestPlatformOptions['records'] = {}) {
   await renderApp(platform, 'lists/watch');
   await screen.findByText(records.watches?.[0]?.description ?? 'Nothing on watch');
   return platform;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillForm(values: Record<string, string>) {
